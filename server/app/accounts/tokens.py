@@ -1,0 +1,25 @@
+from jose import JWTError, jwt
+from pydantic import SecretStr
+
+from app.models.account import AuthSession
+
+ALGORITHM = "HS256"
+
+
+def encode_token(auth_session: AuthSession, secret: SecretStr) -> str:
+    claims = {"sub": auth_session.id, "exp": auth_session.expires_at}
+    return jwt.encode(claims, secret.get_secret_value(), algorithm=ALGORITHM)
+
+
+def decode_session_id(token: str, secret: SecretStr) -> str | None:
+    """Return the session id in `token`, or None if the token is forged or expired."""
+    try:
+        claims = jwt.decode(
+            token,
+            secret.get_secret_value(),
+            algorithms=[ALGORITHM],
+            options={"require_exp": True, "require_sub": True},
+        )
+    except JWTError:
+        return None
+    return str(claims["sub"])

@@ -1,0 +1,7 @@
+from apscheduler.schedulers.base import BaseScheduler
+
+from app.core.dependencies import AppContext
+
+
+def schedule_sync_jobs(scheduler: BaseScheduler, context: AppContext) -> None:
+    """Register this package's periodic jobs."""

@@ -1,0 +1,6 @@
+pytest_plugins = [
+    "tests.fixtures.database",
+    "tests.fixtures.gateways",
+    "tests.fixtures.application",
+    "tests.fixtures.members",
+]
