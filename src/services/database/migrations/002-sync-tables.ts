@@ -1,0 +1,8 @@
+export const SYNC_TABLES_SCHEMA = [
+  `CREATE TABLE outboxItems (
+    sequence INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL UNIQUE,
+    tableName TEXT NOT NULL, rowId TEXT NOT NULL, op TEXT NOT NULL, payload TEXT NOT NULL,
+    status TEXT NOT NULL, attempts INTEGER NOT NULL DEFAULT 0, lastError TEXT,
+    isReplay INTEGER NOT NULL DEFAULT 0, createdAt INTEGER NOT NULL
+  )`,
+];

@@ -1,0 +1,3 @@
+export interface TcpClient {}
+
+export interface BluetoothClient {}
