@@ -1,0 +1,43 @@
+import {randomUUID} from 'node:crypto';
+import type {Platform} from '../../src/types/platform';
+import {FakeBackgroundTasks} from './FakeBackgroundTasks';
+import {FakeCamera} from './FakeCamera';
+import {FakeDevice} from './FakeDevice';
+import {FakeExternalApps} from './FakeExternalApps';
+import {FakeGallery} from './FakeGallery';
+import {FakeKeyValueStorage} from './FakeKeyValueStorage';
+import {FakeNetwork} from './FakeNetwork';
+import {FakeNotifications} from './FakeNotifications';
+import {FakePhotoFiles} from './FakePhotoFiles';
+import {FakeSqliteDriver} from './FakeSqliteDriver';
+import {loopbackTransport} from './loopbackTransport';
+
+export type FakePlatform = ReturnType<typeof createDefaultFakes>;
+
+function createDefaultFakes() {
+  const network = new FakeNetwork(loopbackTransport);
+  return {
+    defaultServerUrl: 'https://elakka.test',
+    allowsPlainHttp: true as boolean,
+    sqlite: new FakeSqliteDriver(),
+    secureStorage: new FakeKeyValueStorage(),
+    preferences: new FakeKeyValueStorage(),
+    network,
+    device: new FakeDevice(randomUUID()),
+    externalApps: new FakeExternalApps(),
+    photoFiles: new FakePhotoFiles(network),
+    camera: new FakeCamera(),
+    gallery: new FakeGallery(),
+    notifications: new FakeNotifications(),
+    backgroundTasks: new FakeBackgroundTasks(),
+    tcp: {},
+    bluetooth: {},
+  } satisfies Platform;
+}
+
+/** Creates one in-memory device for Node. To simulate a restart, start the app on it again. */
+export function createFakePlatform<Overrides extends Partial<Platform> = {}>(
+  overrides?: Overrides,
+): FakePlatform & Overrides {
+  return Object.assign(createDefaultFakes(), overrides);
+}
