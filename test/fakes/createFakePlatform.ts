@@ -11,11 +11,15 @@ import {FakeNotifications} from './FakeNotifications';
 import {FakePhotoFiles} from './FakePhotoFiles';
 import {FakeSqliteDriver} from './FakeSqliteDriver';
 import {loopbackTransport} from './loopbackTransport';
+import {FakeBluetoothClient} from './printer/FakeBluetoothClient';
+import {FakePrinter} from './printer/FakePrinter';
+import {FakeTcpClient} from './printer/FakeTcpClient';
 
 export type FakePlatform = ReturnType<typeof createDefaultFakes>;
 
 function createDefaultFakes() {
   const network = new FakeNetwork(loopbackTransport);
+  const printer = new FakePrinter();
   return {
     defaultServerUrl: 'https://elakka.test',
     allowsPlainHttp: true as boolean,
@@ -30,9 +34,10 @@ function createDefaultFakes() {
     gallery: new FakeGallery(),
     notifications: new FakeNotifications(),
     backgroundTasks: new FakeBackgroundTasks(),
-    tcp: {},
-    bluetooth: {},
-  } satisfies Platform;
+    tcp: new FakeTcpClient(printer),
+    bluetooth: new FakeBluetoothClient(printer),
+    printer,
+  } satisfies Platform & {printer: FakePrinter};
 }
 
 /** Creates one in-memory device for Node. To simulate a restart, start the app on it again. */
