@@ -1,5 +1,7 @@
 from enum import StrEnum, auto
 
+from fastapi import status
+
 
 class ErrorCode(StrEnum):
     """Identifiers of request errors and push item results. The app maps each to user text."""
@@ -22,6 +24,7 @@ class ErrorCode(StrEnum):
     NOT_INVITED = auto()
     SESSION_EXPIRED = auto()
     SESSION_REVOKED = auto()
+    SIGN_IN_REQUIRED = auto()
     MEMBER_REMOVED = auto()
     MEMBER_EXISTS = auto()
     LAST_OWNER = auto()
@@ -60,3 +63,13 @@ class ApiError(Exception):
         self.error_code = error_code
         self.detail = detail
         self.headers = headers
+
+
+class RateLimitError(ApiError):
+    def __init__(self, limit_name: str, retry_after_seconds: int) -> None:
+        super().__init__(
+            status.HTTP_429_TOO_MANY_REQUESTS,
+            ErrorCode.RATE_LIMITED,
+            f"limit on {limit_name} reached; retry after {retry_after_seconds} s",
+            {"Retry-After": str(retry_after_seconds)},
+        )

@@ -3,6 +3,7 @@ from pathlib import Path
 from pydantic import PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from app.accounts.settings import AccountSettings
 from app.notifications.settings import NotificationSettings
 
 MIN_SECRET_LENGTH = 32
@@ -19,9 +20,9 @@ class DatabaseSettings(BaseSettings):
     database_url: SecretStr
 
 
-class Settings(DatabaseSettings, NotificationSettings):
+class Settings(DatabaseSettings, AccountSettings, NotificationSettings):
     token_secret: SecretStr
-    session_lifetime_days: PositiveInt = 90
+    request_limit_per_minute: PositiveInt = 3000
     photo_directory: Path = Path("var/photos")
     run_jobs: bool = True
 

@@ -37,9 +37,12 @@ class Member(FacilityScopedModel, table=True):
     # Null while the invite is pending; set at the number's first sign-in.
     auth_user_id: str | None = Field(default=None, sa_type=IdType)
     phone: str | None = Field(max_length=16, index=True)
+    # Empty for a customer, whose name is on the customer row.
     name: str = Field(max_length=80)
     role: Role = Field(sa_type=create_enum_type(Role))
     # Not a foreign key: a member outlives its purged customer.
     customer_id: str | None = Field(default=None, sa_type=IdType, index=True)
     active: bool = True
+    # A device that signed in before this time cannot switch to this member.
+    sessions_revoked_at: datetime | None = Field(default=None, sa_type=TimestampType)
     created_at: datetime = Field(default_factory=get_current_time, sa_type=TimestampType)

@@ -33,6 +33,25 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "otp_challenges",
+        sa.Column("phone", sa.String(16), nullable=False),
+        sa.Column("code_hash", sa.String(128), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=3), nullable=False),
+        sa.PrimaryKeyConstraint("phone"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.String(64), nullable=False),
+        sa.Column("event_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=3), nullable=False),
+        sa.PrimaryKeyConstraint("key"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "customers",
         sa.Column(
             "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
@@ -71,6 +90,25 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_customers_phone"), "customers", ["phone"], unique=False)
+    op.create_table(
+        "device_suffixes",
+        sa.Column(
+            "facility_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("device_id", sa.String(128), nullable=False),
+        sa.Column("suffix", sa.String(4), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["facility_id"], ["facilities.id"], name=op.f("fk_device_suffixes_facility_id")
+        ),
+        sa.PrimaryKeyConstraint("facility_id", "device_id"),
+        sa.UniqueConstraint(
+            "facility_id", "suffix", name=op.f("uq_device_suffixes_facility_id_suffix")
+        ),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
     op.create_table(
         "facility_counters",
         sa.Column(
@@ -114,6 +152,7 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("sessions_revoked_at", mysql.DATETIME(fsp=3), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=3), nullable=False),
         sa.ForeignKeyConstraint(
             ["facility_id"], ["facilities.id"], name=op.f("fk_members_facility_id")
@@ -196,6 +235,12 @@ def upgrade() -> None:
             mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
             nullable=True,
         ),
+        sa.Column(
+            "created_owner_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=True,
+        ),
+        sa.Column("authenticated_at", mysql.DATETIME(fsp=3), nullable=False),
         sa.Column("created_at", mysql.DATETIME(fsp=3), nullable=False),
         sa.Column("expires_at", mysql.DATETIME(fsp=3), nullable=False),
         sa.Column("revoked_at", mysql.DATETIME(fsp=3), nullable=True),
@@ -210,6 +255,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_auth_sessions_member_id"), "auth_sessions", ["member_id"], unique=False
     )
+    op.create_index(op.f("ix_auth_sessions_phone"), "auth_sessions", ["phone"], unique=False)
     op.create_table(
         "held_payments",
         sa.Column(
