@@ -17,6 +17,8 @@ from app.facilities.router import router as facilities_router
 from app.gateways.protocols import Gateways
 from app.notifications.jobs import schedule_notification_jobs
 from app.notifications.router import router as notifications_router
+from app.operations.request_limits import RequestLimitMiddleware
+from app.operations.request_log import RequestLogMiddleware
 from app.operations.router import router as operations_router
 from app.photos.router import router as photos_router
 from app.sync.jobs import schedule_sync_jobs
@@ -65,5 +67,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     engine = create_database_engine(settings.database_url.get_secret_value())
     app.state.context = AppContext(settings, gateways, engine)
     app.add_middleware(GZipMiddleware, compresslevel=4)
+    app.add_middleware(RequestLimitMiddleware, settings=settings)
+    app.add_middleware(RequestLogMiddleware)
     add_error_handlers(app)
     return app

@@ -41,7 +41,7 @@ class Membership(ApiModel):
 class SessionResponse(ApiModel):
     token: str
     member: Membership | None = Field(
-        description="The token's membership. Null for a new owner, who has yet to create a facility."
+        description="The token's membership. Null until a new owner has created a facility."
     )
     memberships: list[Membership] = Field(description="Owner first, then staff, then customer.")
     device_suffix: str | None = Field(
