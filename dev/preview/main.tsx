@@ -1,0 +1,43 @@
+import './page.css';
+import './panel/panel.css';
+import {createRoot} from 'react-dom/client';
+import App from '../../App';
+import {createPreviewControls} from './controls';
+import {createPreviewPlatform} from './createPreviewPlatform';
+import {loadFonts} from './fonts';
+import {DevPanel} from './panel/DevPanel';
+
+const wideWindowQuery = window.matchMedia('(min-width: 860px)');
+
+/** Loads this page again in a frame, because modals and `Dimensions` use the whole window. */
+function showDeviceFrame(): void {
+  const frame = document.createElement('iframe');
+  frame.title = 'Elakka';
+  frame.src = window.location.href;
+  document.body.className = 'wide-layout';
+  document.getElementById('app')!.append(frame);
+}
+
+function startApp(): void {
+  const platform = createPreviewPlatform();
+  const controls = createPreviewControls(platform);
+  createRoot(document.getElementById('app')!).render(
+    <App platform={platform} />,
+  );
+
+  const outerWindow = window.frameElement ? window.parent : window;
+  const panelContainer = outerWindow.document.createElement('div');
+  outerWindow.document.getElementById('panel')!.replaceChildren(panelContainer);
+  createRoot(panelContainer).render(
+    <DevPanel controls={controls} isCollapsible={!window.frameElement} />,
+  );
+  outerWindow.preview = controls;
+}
+
+await loadFonts();
+wideWindowQuery.addEventListener('change', () => window.location.reload());
+if (wideWindowQuery.matches) {
+  showDeviceFrame();
+} else {
+  startApp();
+}
