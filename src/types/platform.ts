@@ -26,9 +26,8 @@ export interface WebSocketConnection {
 export interface Network {
   httpAdapter: AxiosAdapter;
   openWebSocket(url: string, handlers: WebSocketHandlers): WebSocketConnection;
-  /** Reports the current state, then each change. `reachabilityUrl` is on our own server. */
+  /** Reports the current state, then each change. */
   subscribeToConnectivity(
-    reachabilityUrl: string,
     listener: (isConnected: boolean) => void,
   ): Unsubscribe;
 }
@@ -66,7 +65,7 @@ export interface StoredFile {
 
 /** The app's photo directory. Only file names are stored, because its path changes on iOS. */
 export interface PhotoFiles {
-  /** Moves the temporary file at `sourceUri` into the directory. */
+  /** Moves the temporary file at `sourceUri` into the directory, unless `fileName` exists. */
   importFile(sourceUri: string, fileName: string): Promise<void>;
   /** Stores the response whole or not at all, and rejects unless it is a 200 with an image. */
   downloadFile(

@@ -124,7 +124,6 @@ export class FakeNetwork implements Network {
   }
 
   subscribeToConnectivity(
-    _reachabilityUrl: string,
     listener: (isConnected: boolean) => void,
   ): Unsubscribe {
     listener(this.connectivity.getState());

@@ -22,7 +22,9 @@ export class FakePhotoFiles implements PhotoFiles {
     if (this.isDiskFull) {
       throw new Error(`ENOSPC: no space left for fileName=${fileName}`);
     }
-    this.files.set(fileName, {bytes, modifiedAt: Date.now()});
+    if (!this.files.has(fileName)) {
+      this.files.set(fileName, {bytes, modifiedAt: Date.now()});
+    }
   }
 
   async importFile(sourceUri: string, fileName: string): Promise<void> {

@@ -44,7 +44,6 @@ export class FakeSqliteDriver implements SqliteDriver {
     this.countCall();
     const database = this.databases.get(fileName) ?? this.createDatabase();
     this.databases.set(fileName, database);
-    database.rollBackOpenTransaction();
     const connection =
       this.connections.get(fileName) ??
       this.createConnection(fileName, database);
@@ -78,6 +77,7 @@ export class FakeSqliteDriver implements SqliteDriver {
     fileName: string,
     database: AndroidSqliteDatabase,
   ): SqliteConnection {
+    database.rollBackOpenTransaction();
     const runCall = async <Result>(call: () => Result): Promise<Result> => {
       this.countCall();
       if (this.connections.get(fileName) !== connection) {

@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js';
-import {loadAndroid7Engine} from '../../fakes/android7Engine';
 import {FakeSqliteDriver} from '../../fakes/FakeSqliteDriver';
+import {loadAndroid7Engine} from '../../fakes/android7Engine';
 
 const INSERT_SQL = 'INSERT INTO items VALUES (1)';
 
