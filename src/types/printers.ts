@@ -1,0 +1,25 @@
+export type PaperWidthMm = 58 | 80;
+
+export interface WifiEndpoint {
+  kind: 'wifi';
+  /** An IPv4 address. */
+  address: string;
+  port: number;
+}
+
+export interface BluetoothEndpoint {
+  kind: 'bluetooth';
+  /** The device id that a scan reported. */
+  address: string;
+}
+
+export type PrinterEndpoint = WifiEndpoint | BluetoothEndpoint;
+
+export type PrinterSettings = PrinterEndpoint & {
+  id: string;
+  name: string;
+  widthMm: PaperWidthMm;
+};
+
+/** A printer saved on this device. Of one or more printers, exactly one is the default. */
+export type Printer = PrinterSettings & {isDefault: boolean};
