@@ -76,6 +76,8 @@ class NotificationError(StrEnum):
     NOT_ACKNOWLEDGED = auto()
     DAILY_LIMIT_REACHED = auto()
     NO_USABLE_CHANNEL = auto()
+    # The message became obsolete before it was sent. This is not a delivery fault.
+    CANCELLED = auto()
 
 
 class Language(StrEnum):

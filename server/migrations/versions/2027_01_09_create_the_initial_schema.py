@@ -33,6 +33,17 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "gateway_health",
+        sa.Column("channel", sa.String(24), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("last_failure_reason", sa.Text(), nullable=False),
+        sa.Column("last_failure_at", mysql.DATETIME(fsp=3), nullable=False),
+        sa.Column("alerted_at", mysql.DATETIME(fsp=3), nullable=True),
+        sa.PrimaryKeyConstraint("channel"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "otp_challenges",
         sa.Column("phone", sa.String(16), nullable=False),
         sa.Column("code_hash", sa.String(128), nullable=False),
@@ -469,6 +480,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_photos_lot_id"), "photos", ["lot_id"], unique=False)
     op.create_table(
+        "push_registrations",
+        sa.Column(
+            "auth_session_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("token", sa.String(255), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_push_registrations_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("auth_session_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "stage_events",
         sa.Column(
             "id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
@@ -547,6 +576,13 @@ def upgrade() -> None:
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("text", sa.Text(), nullable=True),
         sa.Column("at", mysql.DATETIME(fsp=3), nullable=False),
+        sa.Column("due_at", mysql.DATETIME(fsp=3), nullable=True),
+        sa.Column(
+            "lease_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=True
+        ),
+        sa.Column("first_attempt_at", mysql.DATETIME(fsp=3), nullable=True),
+        sa.Column("is_awaiting_acknowledgement", sa.Boolean(), nullable=False),
+        sa.Column("is_confirmed", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["customer_id"], ["customers.id"], name=op.f("fk_notification_logs_customer_id")
         ),
@@ -564,6 +600,12 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_index(
+        op.f("ix_notification_logs_channel_due_at"),
+        "notification_logs",
+        ["channel", "due_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_notification_logs_customer_id_change_sequence"),
         "notification_logs",
         ["customer_id", "change_sequence"],
@@ -576,5 +618,43 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_notification_logs_facility_id_first_attempt_at_channel"),
+        "notification_logs",
+        ["facility_id", "first_attempt_at", "channel"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_notification_logs_lot_id"), "notification_logs", ["lot_id"], unique=False
+    )
+    op.create_table(
+        "inbox_messages",
+        sa.Column(
+            "log_id", mysql.CHAR(charset="ascii", collation="ascii_bin", length=36), nullable=False
+        ),
+        sa.Column(
+            "member_id",
+            mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
+            nullable=False,
+        ),
+        sa.Column("title", sa.String(80), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=3), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["log_id"],
+            ["notification_logs.id"],
+            name=op.f("fk_inbox_messages_log_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_inbox_messages_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("log_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_inbox_messages_member_id"), "inbox_messages", ["member_id"], unique=False
     )

@@ -1,0 +1,43 @@
+from io import BytesIO
+
+from fastapi import status
+from PIL import Image, ImageOps
+
+from app.core.errors import ApiError, ErrorCode
+
+ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
+# A small file can declare a huge image, and decoding takes 4 bytes a pixel.
+MAX_PIXEL_COUNT = 52_000_000
+MAX_STORED_SIZE = (2560, 2560)
+JPEG_QUALITY = 88
+
+
+class InvalidImageError(ApiError):
+    def __init__(self, detail: str) -> None:
+        super().__init__(status.HTTP_422_UNPROCESSABLE_CONTENT, ErrorCode.INVALID_IMAGE, detail)
+
+
+def encode_without_metadata(image: Image.Image) -> bytes:
+    # A new image inherits no EXIF, XMP or comment. White replaces transparency, which JPEG lacks.
+    pixels = image.convert("RGBA")
+    clean_image = Image.new("RGB", image.size, "white")
+    clean_image.paste(pixels, mask=pixels)
+    # The colour profile stays, because cardamom is graded by its green.
+    icc_profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA") else None
+    output = BytesIO()
+    clean_image.save(output, "JPEG", quality=JPEG_QUALITY, icc_profile=icc_profile)
+    return output.getvalue()
+
+
+def sanitize_image(content: bytes) -> bytes:
+    """Return `content` as an upright JPEG without metadata, or raise `InvalidImageError`."""
+    try:
+        with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
+            if image.width * image.height > MAX_PIXEL_COUNT:
+                raise Image.DecompressionBombError
+            image.thumbnail(MAX_STORED_SIZE)
+            return encode_without_metadata(ImageOps.exif_transpose(image))
+    except Image.DecompressionBombError as error:
+        raise InvalidImageError(f"file has more than {MAX_PIXEL_COUNT} pixels") from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise InvalidImageError("file is not a complete JPEG, PNG or WebP image") from error
