@@ -19,6 +19,39 @@ class GraphErrorResponse(BaseModel):
     error: GraphError
 
 
+class MessageStatus(BaseModel):
+    status: str
+    # Absent for a message that another system sent from the same number.
+    biz_opaque_callback_data: str | None = None
+    errors: list[GraphError] = []
+
+
+class WebhookValue(BaseModel):
+    statuses: list[MessageStatus] = []
+
+
+class WebhookChange(BaseModel):
+    value: WebhookValue
+
+
+class WebhookEntry(BaseModel):
+    changes: list[WebhookChange]
+
+
+class WebhookPayload(BaseModel):
+    entry: list[WebhookEntry]
+
+
+def parse_statuses(body: bytes) -> list[MessageStatus]:
+    """Return the statuses in the webhook `body`, or raise `ValidationError`."""
+    return [
+        status
+        for entry in WebhookPayload.model_validate_json(body).entry
+        for change in entry.changes
+        for status in change.value.statuses
+    ]
+
+
 def format_parameter(value: str) -> str:
     """The API refuses a parameter that is empty or has a newline, a tab or five spaces."""
     return " ".join(value.split()) or "-"

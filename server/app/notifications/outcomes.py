@@ -46,6 +46,10 @@ def has_later_message_arrived(locked: LockedLog) -> bool:
     return any(later.is_confirmed or later.channel != log.channel for later in later_logs)
 
 
+def is_superseded(locked: LockedLog) -> bool:
+    return not is_newest_log(locked) or has_later_message_arrived(locked)
+
+
 def reschedule_log(log: NotificationLog, delay_seconds: float) -> None:
     log.due_at = get_current_time() + timedelta(seconds=delay_seconds)
     log.lease_id = None
@@ -69,14 +73,24 @@ def record_confirmation(locked: LockedLog) -> None:
         record_success(locked)
 
 
+def record_failed_attempt(
+    context: AppContext, locked: LockedLog, error: NotificationError, *, is_retryable: bool
+) -> None:
+    """Schedule the row's next attempt, or fail the row with `error` if it gets none."""
+    log = locked.log
+    if not is_retryable or log.attempt_count >= MAX_ATTEMPT_COUNT or is_superseded(locked):
+        record_failure(context, locked, error)
+        return
+    if log.status == NotificationStatus.SENT:
+        log.status = NotificationStatus.QUEUED
+        locked.counter.stamp_row(log)
+    reschedule_log(log, context.settings.notification_retry_delays_seconds[log.attempt_count - 1])
+
+
 def record_failure(context: AppContext, locked: LockedLog, error: NotificationError) -> None:
     """Mark the row failed and queue the fallback, so that no device sees one without the other."""
     finish_log(locked.counter, locked.log, error)
-    if (
-        error not in ERRORS_WITHOUT_FALLBACK
-        and is_newest_log(locked)
-        and not has_later_message_arrived(locked)
-    ):
+    if error not in ERRORS_WITHOUT_FALLBACK and not is_superseded(locked):
         queue_fallback(context, locked)
 
 

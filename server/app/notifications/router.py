@@ -12,8 +12,10 @@ from app.notifications.push import (
     list_inbox_messages,
 )
 from app.notifications.schemas import PushMessage, PushRegistrationRequest
+from app.notifications.webhooks import router as webhooks_router
 
 router = APIRouter(tags=["notifications"])
+router.include_router(webhooks_router)
 
 
 @router.post("/push/registrations", status_code=status.HTTP_204_NO_CONTENT)
