@@ -1,0 +1,47 @@
+import type {Outbox} from '../outbox/Outbox';
+import {
+  IS_UNCONFIRMED,
+  IS_UNSYNCED,
+  selectAggregateIds,
+} from '../outbox/outboxTable';
+import {rebaseAggregates} from '../outbox/rebase';
+import {SYNC_TABLES} from './decodeChanges';
+
+/** Runs `outboxSql`, drops the server's rows and the cursor, and applies the remaining items. */
+async function resetServerRows(
+  {database, memberId}: Outbox,
+  outboxSql: string,
+): Promise<void> {
+  await database.runTransaction(async transaction => {
+    await transaction.executeSql(outboxSql);
+    for (const table of [...SYNC_TABLES, 'serverRows']) {
+      await transaction.executeSql(`DELETE FROM ${table}`);
+    }
+    await transaction.executeSql(
+      'UPDATE syncMetadata SET cursor = NULL, lastSyncedAt = NULL',
+    );
+    await rebaseAggregates(
+      transaction,
+      memberId,
+      await selectAggregateIds(transaction, IS_UNCONFIRMED),
+      [],
+    );
+  });
+  database.changes.emit();
+}
+
+/** After a server restore: queues everything that this device sent, to be followed by a full pull. */
+export function prepareReplay(outbox: Outbox): Promise<void> {
+  return resetServerRows(
+    outbox,
+    `UPDATE outboxItems SET status = 'pending', isReplay = 1, retainedAt = NULL WHERE NOT ${IS_UNSYNCED}`,
+  );
+}
+
+/** Erases everything except this device's unsynced work. */
+export function eraseFacilityData(outbox: Outbox): Promise<void> {
+  return resetServerRows(
+    outbox,
+    `DELETE FROM outboxItems WHERE NOT ${IS_UNSYNCED}`,
+  );
+}
