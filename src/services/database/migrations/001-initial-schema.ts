@@ -44,6 +44,8 @@ export const INITIAL_SCHEMA = [
     at INTEGER NOT NULL, byMemberId TEXT NOT NULL
   )`,
   'CREATE INDEX stageEventsByLot ON stageEvents (lotId)',
+  `CREATE INDEX stageEventsByTime ON stageEvents (stage, at)
+    WHERE stage = 'dried' OR stage = 'picked_up'`,
 
   `CREATE TABLE ledgerEntries (
     id TEXT PRIMARY KEY, changeSequence INTEGER,
@@ -56,6 +58,8 @@ export const INITIAL_SCHEMA = [
   'CREATE INDEX ledgerEntriesByCustomer ON ledgerEntries (customerId, at, amountMinor)',
   'CREATE INDEX ledgerEntriesByLot ON ledgerEntries (lotId) WHERE lotId IS NOT NULL',
   'CREATE INDEX ledgerEntriesByTime ON ledgerEntries (at)',
+  `CREATE INDEX ledgerEntriesByReversedEntry ON ledgerEntries (reversedEntryId)
+    WHERE reversedEntryId IS NOT NULL`,
 
   `CREATE TABLE heldPayments (
     id TEXT PRIMARY KEY, changeSequence INTEGER,

@@ -1,0 +1,75 @@
+import type {MinorUnits, Timestamp} from '../../../types/entities';
+import type {SqlReader} from '../Database';
+import {selectAggregateRow} from './aggregates';
+
+export interface BalanceTotals {
+  /** The sum of the positive balances. */
+  outstandingMinor: MinorUnits;
+  owingCustomerCount: number;
+  /** The sum of the negative balances, as a positive amount. */
+  creditMinor: MinorUnits;
+  creditCustomerCount: number;
+}
+
+/** opening + charges + adjustments − payments = closing. Each figure is net of reversals. */
+export interface PeriodBalance {
+  /** Includes the opening balances that were imported during the period. */
+  openingBalanceMinor: MinorUnits;
+  chargesMinor: MinorUnits;
+  adjustmentsMinor: MinorUnits;
+  /** Positive for money received. */
+  paymentsMinor: MinorUnits;
+  closingBalanceMinor: MinorUnits;
+}
+
+export type PeriodMovements = Pick<
+  PeriodBalance,
+  'chargesMinor' | 'adjustmentsMinor' | 'paymentsMinor'
+>;
+
+/** Aggregates ledger entries into `PeriodMovements`. */
+export const PERIOD_MOVEMENT_COLUMNS = `
+  COALESCE(SUM(CASE WHEN kind = 'charge' AND NOT isOpeningBalance THEN amountMinor END), 0) AS chargesMinor,
+  COALESCE(SUM(CASE WHEN kind = 'adjustment' AND NOT isOpeningBalance THEN amountMinor END), 0) AS adjustmentsMinor,
+  COALESCE(SUM(CASE WHEN kind = 'payment' AND NOT isOpeningBalance THEN -amountMinor END), 0) AS paymentsMinor`;
+
+export function calculateOpeningBalance(
+  closingBalanceMinor: MinorUnits,
+  {chargesMinor, adjustmentsMinor, paymentsMinor}: PeriodMovements,
+): MinorUnits {
+  return closingBalanceMinor - chargesMinor - adjustmentsMinor + paymentsMinor;
+}
+
+/** Sums the customer's entries dated before `endAt`, by default all of them. */
+export async function getCustomerBalance(
+  reader: SqlReader,
+  customerId: string,
+  endAt: Timestamp = Number.MAX_SAFE_INTEGER,
+): Promise<MinorUnits> {
+  const {balanceMinor} = await selectAggregateRow<{balanceMinor: MinorUnits}>(
+    reader,
+    `SELECT COALESCE(SUM(amountMinor), 0) AS balanceMinor
+     FROM ledgerEntries WHERE customerId = ? AND at < ?`,
+    [customerId, endAt],
+  );
+  return balanceMinor;
+}
+
+/** Totals the balances over the entries dated before `endAt`, by default all of them. */
+export function getBalanceTotals(
+  reader: SqlReader,
+  endAt: Timestamp = Number.MAX_SAFE_INTEGER,
+): Promise<BalanceTotals> {
+  return selectAggregateRow(
+    reader,
+    `SELECT
+       COALESCE(SUM(MAX(balanceMinor, 0)), 0) AS outstandingMinor,
+       COALESCE(SUM(balanceMinor > 0), 0) AS owingCustomerCount,
+       COALESCE(SUM(MAX(-balanceMinor, 0)), 0) AS creditMinor,
+       COALESCE(SUM(balanceMinor < 0), 0) AS creditCustomerCount
+     FROM (SELECT SUM(amountMinor) AS balanceMinor
+           FROM ledgerEntries INDEXED BY ledgerEntriesByCustomer
+           WHERE at < ? GROUP BY customerId)`,
+    [endAt],
+  );
+}

@@ -1,0 +1,129 @@
+import type {Customer, MinorUnits, Timestamp} from '../../../types/entities';
+import type {SqlReader} from '../Database';
+import {selectEntities} from '../entityTables';
+import {createCondition, joinConditions, type SqlCondition} from './conditions';
+import {type Page, type PageRequest, selectOffsetPage} from './paging';
+import {createNameCondition, createPhoneCondition} from './search';
+
+export type CustomerSortOrder = 'name' | 'amount' | 'oldestDebt';
+
+export interface CustomerFilter {
+  /** Matches the name or the phone number. */
+  searchText?: string;
+  sortOrder?: CustomerSortOrder;
+}
+
+export interface CustomerListItem extends Customer {
+  balanceMinor: MinorUnits;
+  /** Only in the `oldestDebt` order. Null for a customer who owes nothing. */
+  oldestDebtAt?: Timestamp | null;
+}
+
+export interface CustomerPickerItem extends Customer {
+  /** Null for a customer without lots. */
+  lastLotAt: Timestamp | null;
+}
+
+const BALANCE = `(SELECT COALESCE(SUM(amountMinor), 0) FROM ledgerEntries
+  WHERE customerId = customers.id)`;
+const NAME_ORDER = "name = '', name COLLATE NOCASE, customers.id";
+
+// Payments settle the oldest debts first, so the unpaid debts are the newest ones that add up
+// to the balance. Each step of the recursion moves one debt back, until `uncoveredMinor` is
+// used up. A reversed entry and its reversal are not debts.
+const PREVIOUS_DEBT = `
+  SELECT walk.customerId, walk.balanceMinor, walk.uncoveredMinor - debt.amountMinor, debt.at, debt.rowid
+  FROM walk JOIN ledgerEntries debt ON debt.rowid = (
+    SELECT rowid FROM ledgerEntries entry
+    WHERE customerId = walk.customerId AND amountMinor > 0
+      AND at <= walk.debtAt AND (at < walk.debtAt OR rowid < walk.debtRowId)
+      AND reversedEntryId IS NULL
+      AND NOT EXISTS (SELECT 1 FROM ledgerEntries WHERE reversedEntryId = entry.id)
+    ORDER BY at DESC, rowid DESC LIMIT 1)
+  WHERE walk.uncoveredMinor > 0`;
+
+function buildListSql(sortOrder: CustomerSortOrder, whereSql: string): string {
+  switch (sortOrder) {
+    case 'name':
+      return `
+        SELECT *, ${BALANCE} AS balanceMinor FROM customers WHERE rowid IN (
+          SELECT rowid FROM customers WHERE ${whereSql} ORDER BY ${NAME_ORDER} LIMIT ? OFFSET ?)
+        ORDER BY ${NAME_ORDER}`;
+    case 'amount':
+      return `
+        SELECT *, ${BALANCE} AS balanceMinor FROM customers WHERE ${whereSql}
+        ORDER BY balanceMinor DESC, ${NAME_ORDER} LIMIT ? OFFSET ?`;
+    case 'oldestDebt':
+      return `
+        WITH RECURSIVE walk (customerId, balanceMinor, uncoveredMinor, debtAt, debtRowId) AS (
+          SELECT customers.id, TOTAL(amountMinor), TOTAL(amountMinor), ${Number.MAX_SAFE_INTEGER}, 0
+          FROM customers LEFT JOIN ledgerEntries ON customerId = customers.id
+          WHERE ${whereSql} GROUP BY customers.rowid
+          UNION ALL ${PREVIOUS_DEBT})
+        SELECT customers.*, balanceMinor, CASE WHEN balanceMinor > 0 THEN debtAt END AS oldestDebtAt
+        FROM walk JOIN customers ON customers.id = walk.customerId WHERE uncoveredMinor <= 0
+        ORDER BY debtAt, ${NAME_ORDER} LIMIT ? OFFSET ?`;
+  }
+}
+
+function createListCondition(searchText: string): SqlCondition {
+  return joinConditions('AND', [
+    createCondition('customers.deleted = 0'),
+    searchText.trim()
+      ? joinConditions('OR', [
+          createNameCondition(searchText),
+          createPhoneCondition(searchText),
+        ])
+      : null,
+  ]);
+}
+
+export function listCustomers(
+  reader: SqlReader,
+  {searchText = '', sortOrder = 'name'}: CustomerFilter = {},
+  pageRequest: PageRequest = {},
+): Promise<Page<CustomerListItem>> {
+  const where = createListCondition(searchText);
+  return selectOffsetPage(pageRequest, (limit, offset) =>
+    selectEntities<'customers', CustomerListItem>(
+      reader,
+      'customers',
+      buildListSql(sortOrder, where.sql),
+      [...where.parameters, limit, offset],
+    ),
+  );
+}
+
+/** Lists the customers who can bring a lot, those with the most recent intake first. */
+export function listPickerCustomers(
+  reader: SqlReader,
+  searchText = '',
+  pageRequest: PageRequest = {},
+): Promise<Page<CustomerPickerItem>> {
+  const where = createListCondition(searchText);
+  return selectOffsetPage(pageRequest, (limit, offset) =>
+    selectEntities<'customers', CustomerPickerItem>(
+      reader,
+      'customers',
+      `SELECT *, (SELECT createdAt FROM lots WHERE customerId = customers.id AND deleted = 0
+                  ORDER BY createdAt DESC LIMIT 1) AS lastLotAt
+       FROM customers WHERE ${where.sql} AND name <> ''
+       ORDER BY lastLotAt DESC, ${NAME_ORDER} LIMIT ? OFFSET ?`,
+      [...where.parameters, limit, offset],
+    ),
+  );
+}
+
+/** Lists the customers, other than `excludedCustomerId`, who have the E.164 `phone`. */
+export function listCustomersWithPhone(
+  reader: SqlReader,
+  phone: string,
+  excludedCustomerId = '',
+): Promise<Customer[]> {
+  return selectEntities(
+    reader,
+    'customers',
+    `SELECT * FROM customers WHERE phone = ? AND id <> ? AND deleted = 0 ORDER BY ${NAME_ORDER}`,
+    [phone, excludedCustomerId],
+  );
+}

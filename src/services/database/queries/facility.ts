@@ -1,0 +1,24 @@
+import type {Facility, Member} from '../../../types/entities';
+import type {SqlReader} from '../Database';
+import {selectEntities} from '../entityTables';
+
+/** A local database holds one facility. Null until the first sync has stored it. */
+export async function findFacility(
+  reader: SqlReader,
+): Promise<Facility | null> {
+  const [facility] = await selectEntities(
+    reader,
+    'facilities',
+    'SELECT * FROM facilities LIMIT 1',
+  );
+  return facility ?? null;
+}
+
+/** Lists owners and staff, inactive ones included. */
+export function listMembers(reader: SqlReader): Promise<Member[]> {
+  return selectEntities(
+    reader,
+    'members',
+    'SELECT * FROM members ORDER BY name COLLATE NOCASE, id',
+  );
+}
