@@ -1,11 +1,13 @@
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const defaultConfig = getDefaultConfig(__dirname);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(defaultConfig, {
+  resolver: {
+    // Metro would otherwise crawl and watch these directories, which hold no app code.
+    blockList: [
+      defaultConfig.resolver.blockList,
+      /[/\\](\.venv|\.mypy_cache|bench[/\\]node_modules)([/\\]|$)/,
+    ].flat(),
+  },
+});

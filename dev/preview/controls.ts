@@ -1,8 +1,43 @@
+import {getI18n} from 'react-i18next';
+import {getSessionManager} from '../../src/services/session/SessionManager';
+import type {Language} from '../../src/types/entities';
+import {signInWithCode} from '../../test/support/devServer';
 import type {PreviewPlatform} from './createPreviewPlatform';
 import {setSwitches} from './switches';
 
 export function createPreviewControls(platform: PreviewPlatform) {
-  return {platform, setSwitches};
+  const sessionManager = getSessionManager(platform);
+
+  async function getWorkspace() {
+    await sessionManager.restoreSession();
+    const state = sessionManager.state.getState();
+    return state.status === 'signedIn' ? state.workspace : null;
+  }
+
+  return {
+    platform,
+    setSwitches,
+
+    /** Signs the current user out, then signs in as `phone`. */
+    async signIn(phone: string): Promise<void> {
+      const workspace = await getWorkspace();
+      if (workspace) {
+        await sessionManager.signOut(workspace);
+      }
+      await signInWithCode(sessionManager, phone);
+    },
+
+    async runSync(): Promise<void> {
+      const workspace = await getWorkspace();
+      await workspace?.sync.requestSync();
+    },
+
+    getLanguage: () => getI18n().language as Language,
+
+    async setLanguage(language: Language): Promise<void> {
+      await getI18n().changeLanguage(language);
+    },
+  };
 }
 
 export type PreviewControls = ReturnType<typeof createPreviewControls>;

@@ -9,7 +9,7 @@ import {FakePermission} from '../../test/fakes/FakePermission';
 import {FakeBluetoothClient} from '../../test/fakes/printer/FakeBluetoothClient';
 import {FakePrinter} from '../../test/fakes/printer/FakePrinter';
 import {FakeTcpClient} from '../../test/fakes/printer/FakeTcpClient';
-import {SERVER_URL} from './devServer';
+import {SERVER_URL} from './serverUrl';
 import {CameraView} from './fakes/CameraView';
 import {browserTransport} from './fakes/browserTransport';
 import {createCardamomPhoto} from './fakes/cardamomPicture';

@@ -84,20 +84,3 @@ export async function startServer({
   }
   return {url, pid: child.pid!, getOutput: () => output, stop};
 }
-
-/** Returns the code in the latest sign-in SMS that the fake gateway sent to `phone`. */
-export async function readLatestOtpCode(
-  serverUrl: string,
-  phone: string,
-): Promise<string> {
-  const response = await fetch(`${serverUrl}/dev/messages`);
-  const messages = (await response.json()) as {to: string; text: string}[];
-  const otpCode = messages
-    .filter(message => message.to === phone)
-    .map(message => message.text.match(/\b\d{6}\b/)?.[0])
-    .findLast(Boolean);
-  if (!otpCode) {
-    throw new Error(`No sign-in code was sent to ${phone}`);
-  }
-  return otpCode;
-}

@@ -1,9 +1,16 @@
+import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {useState} from 'react';
 import type {PreviewControls} from '../controls';
 import {DeviceSection} from './DeviceSection';
 import {ExternalAppSection} from './ExternalAppSection';
+import {GatewaySection} from './GatewaySection';
+import {LoginSection} from './LoginSection';
+import {MessageSection} from './MessageSection';
 import {NotificationSection} from './NotificationSection';
 import {PrintoutSection} from './PrintoutSection';
+
+// The server can start later than the preview, so queries retry until it answers.
+const queryClient = new QueryClient({defaultOptions: {queries: {retry: true, retryDelay: 1000, networkMode: 'always'}, mutations: {networkMode: 'always'}}});
 
 interface DevPanelProps {
   controls: PreviewControls;
@@ -33,16 +40,16 @@ export function DevPanel({controls, isCollapsible}: DevPanelProps) {
           <button onClick={() => setIsCollapsed(true)}>Hide</button>
         )}
       </header>
-      <div className="columns">
+      <QueryClientProvider client={queryClient}><div className="columns">
         <div>
-          <DeviceSection />
+          <LoginSection signIn={controls.signIn} /><DeviceSection /><GatewaySection />
         </div>
         <div>
-          <PrintoutSection printer={platform.printer} />
+          <MessageSection /><PrintoutSection printer={platform.printer} />
           <NotificationSection notifications={platform.notifications} />
           <ExternalAppSection externalApps={platform.externalApps} />
         </div>
       </div>
-    </aside>
+</QueryClientProvider></aside>
   );
 }

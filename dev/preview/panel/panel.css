@@ -172,6 +172,8 @@ body:not(.wide-layout) #panel aside {
   }
 
   .otp-code {
+    float: right;
+    line-height: 1.2;
     font-size: 18px;
     letter-spacing: 1px;
     user-select: all;

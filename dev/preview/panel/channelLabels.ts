@@ -1,0 +1,1 @@
+export const CHANNEL_LABELS = {sms: 'SMS', whatsapp: 'WhatsApp', push: 'Push'};
