@@ -9,16 +9,21 @@ from sqlalchemy import NullPool, create_engine, make_url, text
 from sqlalchemy.exc import OperationalError
 
 from app.core.database import create_database_engine, run_migrations
+from app.core.settings import DATABASE_URL_FORMAT, DATABASE_URL_PATTERN
+from app.operations.startup import StartupError
 
 DEFAULT_DATABASE_URL = "mysql+pymysql://root@127.0.0.1:3306/elakka_dev"
 
 
-class DatabaseUnreachableError(Exception):
+class DatabaseUnreachableError(StartupError):
     pass
 
 
 def get_database_url() -> str:
-    return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+    database_url = os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+    if not DATABASE_URL_PATTERN.fullmatch(database_url):
+        raise DatabaseUnreachableError(f"DATABASE_URL must have the form {DATABASE_URL_FORMAT}.")
+    return database_url
 
 
 def execute_on_server(database_url: str, statement: str) -> None:

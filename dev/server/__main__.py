@@ -1,0 +1,103 @@
+"""Serves the API on 127.0.0.1 with fake gateways and a sample facility."""
+
+import os
+import signal
+import socket
+import sys
+from argparse import ArgumentParser, Namespace
+from contextlib import ExitStack
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+from app.operations.startup import StartupError, load_settings, run_uvicorn
+from dev.server.application import HUB_ADDRESS_VARIABLE
+from dev.server.databases import create_temporary_database, get_database_url, prepare_database
+from dev.server.gateway_hub import GatewayHub, serve_hub
+
+HOST = "127.0.0.1"
+EXIT_SIGNALS = (signal.SIGINT, signal.SIGTERM)
+LOOSE_LIMIT = "1000000"
+
+# A variable that is already set keeps its value.
+DEFAULT_ENVIRONMENT = {
+    # Constant, so that a token stays valid across a restart.
+    "TOKEN_SECRET": "development-only-secret-for-a-loopback-server",
+    "PHOTO_DIRECTORY": str(Path(__file__).parents[2] / "var" / "dev-photos"),
+    "LOG_LEVEL": "WARNING",
+    "ALLOWED_PHONE_PREFIXES": "+",
+    "OTP_RESEND_INTERVAL_SECONDS": "0",
+    "OTP_HOURLY_LIMIT_PER_PHONE": LOOSE_LIMIT,
+    "OTP_HOURLY_LIMIT_PER_ADDRESS": LOOSE_LIMIT,
+    "OTP_HOURLY_LIMIT_FOR_UNKNOWN_PHONES": LOOSE_LIMIT,
+    "OTP_HOURLY_FAILURE_LIMIT": LOOSE_LIMIT,
+    "REQUEST_LIMIT_PER_MINUTE": LOOSE_LIMIT,
+    "DAILY_MESSAGE_LIMIT": LOOSE_LIMIT,
+    "NOTIFICATION_POLL_SECONDS": "0.25",
+    "NOTIFICATION_RETRY_DELAYS_SECONDS": "[1, 2]",
+    "PUSH_ACKNOWLEDGEMENT_TIMEOUT_SECONDS": "10",
+}
+
+
+def parse_arguments() -> Namespace:
+    parser = ArgumentParser(prog="python -m dev.server", description=__doc__)
+    parser.add_argument("--port", type=int, default=8000)
+    parser.add_argument("--workers", type=int, default=1)
+    parser.add_argument("--no-seed", action="store_true", help="do not add the sample facility")
+    parser.add_argument(
+        "--temporary-database", action="store_true", help="use a new database and drop it on exit"
+    )
+    return parser.parse_args()
+
+
+def exit_on_signal(_signal_number: int, _frame: object) -> None:
+    """Unwind the stack. Ctrl+C under npm sends two signals, so the second one is ignored."""
+    for signal_number in EXIT_SIGNALS:
+        signal.signal(signal_number, signal.SIG_IGN)
+    sys.exit(0)
+
+
+def require_free_port(port: int) -> None:
+    try:
+        socket.create_server((HOST, port)).close()
+    except (OSError, OverflowError) as error:
+        raise StartupError(
+            f"Cannot listen on {HOST}:{port}: stop the program that uses it, or pass --port."
+        ) from error
+
+
+def run_dev_server(arguments: Namespace) -> None:
+    require_free_port(arguments.port)
+    for name, value in DEFAULT_ENVIRONMENT.items():
+        os.environ.setdefault(name, value)
+
+    with ExitStack() as stack:
+        if arguments.temporary_database:
+            database_url = stack.enter_context(create_temporary_database())
+            os.environ["PHOTO_DIRECTORY"] = stack.enter_context(TemporaryDirectory())
+        else:
+            database_url = get_database_url()
+            prepare_database(database_url)
+        os.environ["DATABASE_URL"] = database_url
+        os.environ[HUB_ADDRESS_VARIABLE] = serve_hub(GatewayHub())
+        load_settings(env_file=None)
+
+        print(f"Elakka server: http://{HOST}:{arguments.port} (sign-in codes are printed here)")
+        run_uvicorn(
+            "dev.server.application:create_worker_app",
+            host=HOST,
+            port=arguments.port,
+            worker_count=arguments.workers,
+        )
+
+
+def main() -> None:
+    for signal_number in EXIT_SIGNALS:
+        signal.signal(signal_number, exit_on_signal)
+    try:
+        run_dev_server(parse_arguments())
+    except StartupError as error:
+        sys.exit(str(error))
+
+
+if __name__ == "__main__":
+    main()
