@@ -9,7 +9,6 @@ import {FakePermission} from '../../test/fakes/FakePermission';
 import {FakeBluetoothClient} from '../../test/fakes/printer/FakeBluetoothClient';
 import {FakePrinter} from '../../test/fakes/printer/FakePrinter';
 import {FakeTcpClient} from '../../test/fakes/printer/FakeTcpClient';
-import {SERVER_URL} from './serverUrl';
 import {CameraView} from './fakes/CameraView';
 import {browserTransport} from './fakes/browserTransport';
 import {createCardamomPhoto} from './fakes/cardamomPicture';
@@ -17,6 +16,7 @@ import {createPhotoFiles} from './fakes/photoFiles';
 import {pickTextFile} from './fakes/pickTextFile';
 import {sqliteDriver} from './fakes/sqliteDriver';
 import {createStorage} from './fakes/storage';
+import {SERVER_URL} from './serverUrl';
 import {switchStore} from './switches';
 
 const DEVICE_ID_KEY = 'preview:deviceId';

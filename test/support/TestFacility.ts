@@ -2,7 +2,13 @@ import {randomInt, randomUUID} from 'node:crypto';
 import {STAGE_ORDER} from '../../src/domain/stages';
 import {createApiClient} from '../../src/services/http/apiClient';
 import type {ApiClient} from '../../src/services/http/apiClient';
-import type {ApiSchemas, PushItem, PushPayload, PushTable, ServerRow} from '../../src/types/api';
+import type {
+  ApiSchemas,
+  PushItem,
+  PushPayload,
+  PushTable,
+  ServerRow,
+} from '../../src/types/api';
 import type {Stage} from '../../src/types/entities';
 import type {Membership} from '../../src/types/session';
 import {FakeNetwork} from '../fakes/FakeNetwork';
@@ -27,11 +33,17 @@ export function generatePhone(): string {
 }
 
 function createApi(serverUrl: string, token?: string): ApiClient {
-  return createApiClient({network: new FakeNetwork(loopbackTransport), serverUrl, token});
+  return createApiClient({
+    network: new FakeNetwork(loopbackTransport),
+    serverUrl,
+    token,
+  });
 }
 
 function listStagesUpTo(stage: Stage): Stage[] {
-  return stage === 'cancelled' ? ['received', 'cancelled'] : STAGE_ORDER.slice(0, STAGE_ORDER.indexOf(stage) + 1);
+  return stage === 'cancelled'
+    ? ['received', 'cancelled']
+    : STAGE_ORDER.slice(0, STAGE_ORDER.indexOf(stage) + 1);
 }
 
 /** Builds a facility's records through the API, as its owner on another device. */
@@ -49,7 +61,12 @@ export class TestFacility {
   }
 
   addStaff(fields: Partial<ApiSchemas['InviteMemberRequest']> = {}) {
-    return this.api.members.inviteMember({name: 'Biju', phone: generatePhone(), role: 'staff', ...fields});
+    return this.api.members.inviteMember({
+      name: 'Biju',
+      phone: generatePhone(),
+      role: 'staff',
+      ...fields,
+    });
   }
 
   addCustomer(fields: PushPayload<'customers'> = {}) {
@@ -62,7 +79,12 @@ export class TestFacility {
   }
 
   /** Without `customerId`, it adds a customer too. */
-  async addLot({stage = 'received', dryKg = '52', at = new Date(), ...fields}: LotOptions = {}) {
+  async addLot({
+    stage = 'received',
+    dryKg = '52',
+    at = new Date(),
+    ...fields
+  }: LotOptions = {}) {
     const customerId = fields.customerId ?? (await this.addCustomer()).id;
     const {id, code} = await this.upsertRow('lots', {
       code: 'L-0001-Z',
@@ -73,21 +95,36 @@ export class TestFacility {
       customerId,
     });
     for (const [index, eventStage] of listStagesUpTo(stage).entries()) {
-      await this.addStageEvent({id}, {
-        stage: eventStage,
-        weightKg: eventStage === 'dried' ? dryKg : null,
-        at: new Date(at.getTime() + index).toISOString(),
-      });
+      await this.addStageEvent(
+        {id},
+        {
+          stage: eventStage,
+          weightKg: eventStage === 'dried' ? dryKg : null,
+          at: new Date(at.getTime() + index).toISOString(),
+        },
+      );
     }
     return {id, code, customerId};
   }
 
-  addStageEvent(lot: RowReference, fields: Partial<PushPayload<'stageEvents'>> & {stage: Stage}) {
-    return this.upsertRow('stageEvents', {lotId: lot.id, kind: 'transition', at: new Date().toISOString(), ...fields});
+  addStageEvent(
+    lot: RowReference,
+    fields: Partial<PushPayload<'stageEvents'>> & {stage: Stage},
+  ) {
+    return this.upsertRow('stageEvents', {
+      lotId: lot.id,
+      kind: 'transition',
+      at: new Date().toISOString(),
+      ...fields,
+    });
   }
 
   /** `amount` is positive, as the user types it. */
-  addPayment(customer: RowReference, amount: string, fields: Partial<PushPayload<'ledgerEntries'>> = {}) {
+  addPayment(
+    customer: RowReference,
+    amount: string,
+    fields: Partial<PushPayload<'ledgerEntries'>> = {},
+  ) {
     return this.upsertRow('ledgerEntries', {
       customerId: customer.id,
       kind: 'payment',
@@ -99,12 +136,27 @@ export class TestFacility {
   }
 
   addAdjustment(customer: RowReference, amount: string, reason: string) {
-    return this.upsertRow('ledgerEntries', {customerId: customer.id, kind: 'adjustment', amount, reason, at: new Date().toISOString()});
+    return this.upsertRow('ledgerEntries', {
+      customerId: customer.id,
+      kind: 'adjustment',
+      amount,
+      reason,
+      at: new Date().toISOString(),
+    });
   }
 
   /** Creates a row, or edits the row `rowId`. Returns the server's row. */
-  async upsertRow<Table extends PushTable>(table: Table, payload: PushPayload<Table>, rowId: string = randomUUID()) {
-    return (await this.pushItem({table, rowId, op: 'upsert', payload})) as ServerRow<Table>;
+  async upsertRow<Table extends PushTable>(
+    table: Table,
+    payload: PushPayload<Table>,
+    rowId: string = randomUUID(),
+  ) {
+    return (await this.pushItem({
+      table,
+      rowId,
+      op: 'upsert',
+      payload,
+    })) as ServerRow<Table>;
   }
 
   async deleteRow(table: PushTable, rowId: string): Promise<void> {
@@ -118,7 +170,9 @@ export class TestFacility {
     });
     const {status, errorCode, row} = results[0]!;
     if (status !== 'applied') {
-      throw new Error(`Item ${JSON.stringify(item)} was ${status}: ${errorCode}`);
+      throw new Error(
+        `Item ${JSON.stringify(item)} was ${status}: ${errorCode}`,
+      );
     }
     return row;
   }

@@ -22,16 +22,25 @@ export async function listTestLogins(serverUrl: string): Promise<TestLogin[]> {
 }
 
 /** Returns what the fake gateways sent to `phone`, or to anyone, oldest first. */
-export async function listGatewayMessages(serverUrl: string, phone?: string): Promise<GatewayMessage[]> {
+export async function listGatewayMessages(
+  serverUrl: string,
+  phone?: string,
+): Promise<GatewayMessage[]> {
   return (await axios.get(`${serverUrl}/dev/messages`, {params: {phone}})).data;
 }
 
-export async function getGatewayModes(serverUrl: string): Promise<GatewayModes> {
+export async function getGatewayModes(
+  serverUrl: string,
+): Promise<GatewayModes> {
   return (await axios.get(`${serverUrl}/dev/gateways`)).data;
 }
 
 /** Sets how the fake gateways treat `phone`, or else every recipient. */
-export async function setGatewayModes(serverUrl: string, modes: Partial<GatewayModes>, phone?: string): Promise<void> {
+export async function setGatewayModes(
+  serverUrl: string,
+  modes: Partial<GatewayModes>,
+  phone?: string,
+): Promise<void> {
   await axios.put(`${serverUrl}/dev/gateways`, modes, {params: {phone}});
 }
 
@@ -39,7 +48,10 @@ export function extractOtpCode({text}: GatewayMessage): string | undefined {
   return text.match(/\b\d{6}\b/)?.[0];
 }
 
-export async function readLatestOtpCode(serverUrl: string, phone: string): Promise<string> {
+export async function readLatestOtpCode(
+  serverUrl: string,
+  phone: string,
+): Promise<string> {
   const messages = await listGatewayMessages(serverUrl, phone);
   const otpCode = messages.map(extractOtpCode).findLast(Boolean);
   if (!otpCode) {
@@ -49,9 +61,15 @@ export async function readLatestOtpCode(serverUrl: string, phone: string): Promi
 }
 
 /** Does what the sign-in screens do, with the code from the fake SMS gateway. */
-export async function signInWithCode(sessionManager: SessionManager, phone: string): Promise<void> {
+export async function signInWithCode(
+  sessionManager: SessionManager,
+  phone: string,
+): Promise<void> {
   await sessionManager.restoreSession();
   await sessionManager.requestCode(phone);
-  const otpCode = await readLatestOtpCode(sessionManager.serverUrl.getState(), phone);
+  const otpCode = await readLatestOtpCode(
+    sessionManager.serverUrl.getState(),
+    phone,
+  );
   await sessionManager.verifyCode({phone, otpCode, isNewOwner: false});
 }

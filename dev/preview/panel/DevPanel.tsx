@@ -10,7 +10,12 @@ import {NotificationSection} from './NotificationSection';
 import {PrintoutSection} from './PrintoutSection';
 
 // The server can start later than the preview, so queries retry until it answers.
-const queryClient = new QueryClient({defaultOptions: {queries: {retry: true, retryDelay: 1000, networkMode: 'always'}, mutations: {networkMode: 'always'}}});
+const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {retry: true, retryDelay: 1000, networkMode: 'always'},
+    mutations: {networkMode: 'always'},
+  },
+});
 
 interface DevPanelProps {
   controls: PreviewControls;
@@ -40,16 +45,21 @@ export function DevPanel({controls, isCollapsible}: DevPanelProps) {
           <button onClick={() => setIsCollapsed(true)}>Hide</button>
         )}
       </header>
-      <QueryClientProvider client={queryClient}><div className="columns">
-        <div>
-          <LoginSection signIn={controls.signIn} /><DeviceSection /><GatewaySection />
+      <QueryClientProvider client={queryClient}>
+        <div className="columns">
+          <div>
+            <LoginSection signIn={controls.signIn} />
+            <DeviceSection />
+            <GatewaySection />
+          </div>
+          <div>
+            <MessageSection />
+            <PrintoutSection printer={platform.printer} />
+            <NotificationSection notifications={platform.notifications} />
+            <ExternalAppSection externalApps={platform.externalApps} />
+          </div>
         </div>
-        <div>
-          <MessageSection /><PrintoutSection printer={platform.printer} />
-          <NotificationSection notifications={platform.notifications} />
-          <ExternalAppSection externalApps={platform.externalApps} />
-        </div>
-      </div>
-</QueryClientProvider></aside>
+      </QueryClientProvider>
+    </aside>
   );
 }

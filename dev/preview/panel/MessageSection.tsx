@@ -1,5 +1,8 @@
 import {useQuery} from '@tanstack/react-query';
-import {extractOtpCode, listGatewayMessages} from '../../../test/support/devServer';
+import {
+  extractOtpCode,
+  listGatewayMessages,
+} from '../../../test/support/devServer';
 import type {GatewayMessage} from '../../../test/support/devServer';
 import {SERVER_URL} from '../serverUrl';
 import {RecordSection} from './RecordSection';

@@ -2,7 +2,8 @@ import type {Page} from '@playwright/test';
 import type {Switches} from '../../../dev/preview/switches';
 
 // Chromium logs this for every 4xx and 5xx response, including those that the app handles.
-const HTTP_STATUS_MESSAGE = /^Failed to load resource: the server responded with a status of/;
+const HTTP_STATUS_MESSAGE =
+  /^Failed to load resource: the server responded with a status of/;
 
 /** One installation of the app, with its own storage and fakes. */
 export class Device {
@@ -12,7 +13,9 @@ export class Device {
 
   constructor(page: Page) {
     this.page = page;
-    page.on('pageerror', error => this.consoleProblems.push(error.stack || error.message));
+    page.on('pageerror', error =>
+      this.consoleProblems.push(error.stack || error.message),
+    );
     page.on('console', message => {
       const isProblem = ['error', 'warning'].includes(message.type());
       if (isProblem && !HTTP_STATUS_MESSAGE.test(message.text())) {
@@ -45,7 +48,10 @@ export class Device {
   }
 
   setSwitches(changes: Partial<Switches>): Promise<void> {
-    return this.page.evaluate(value => window.preview.setSwitches(value), changes);
+    return this.page.evaluate(
+      value => window.preview.setSwitches(value),
+      changes,
+    );
   }
 
   setAirplaneMode(isAirplaneModeOn: boolean): Promise<void> {
@@ -63,19 +69,28 @@ export class Device {
 
   getPrintouts() {
     return this.page.evaluate(() =>
-      window.preview.platform.printer.printouts.getState().map(({text, isCut}) => ({text, isCut})),
+      window.preview.platform.printer.printouts
+        .getState()
+        .map(({text, isCut}) => ({text, isCut})),
     );
   }
 
   getNotifications() {
-    return this.page.evaluate(() => window.preview.platform.notifications.displayedNotifications);
+    return this.page.evaluate(
+      () => window.preview.platform.notifications.displayedNotifications,
+    );
   }
 
   tapNotification(lotId: string): Promise<void> {
-    return this.page.evaluate(value => window.preview.platform.notifications.tapNotification(value), lotId);
+    return this.page.evaluate(
+      value => window.preview.platform.notifications.tapNotification(value),
+      lotId,
+    );
   }
 
   getExternalAppRequests() {
-    return this.page.evaluate(() => window.preview.platform.externalApps.requests);
+    return this.page.evaluate(
+      () => window.preview.platform.externalApps.requests,
+    );
   }
 }

@@ -18,10 +18,16 @@ interface Fixtures {
   secondDevice: Device;
 }
 
-async function provideDevice(page: Page, serverUrl: string, provide: (device: Device) => Promise<void>): Promise<void> {
+async function provideDevice(
+  page: Page,
+  serverUrl: string,
+  provide: (device: Device) => Promise<void>,
+): Promise<void> {
   const device = new Device(page);
   try {
-    await device.launchApp(`${process.env.E2E_PREVIEW_URL}/?server=${serverUrl}`);
+    await device.launchApp(
+      `${process.env.E2E_PREVIEW_URL}/?server=${serverUrl}`,
+    );
     await provide(device);
   } finally {
     expect(device.consoleProblems, 'console errors and warnings').toEqual([]);
@@ -31,7 +37,8 @@ async function provideDevice(page: Page, serverUrl: string, provide: (device: De
 export const test = baseTest.extend<Fixtures>({
   serverUrl: process.env.E2E_SERVER_URL!,
 
-  facility: async ({serverUrl}, provide) => provide(await createFacility(serverUrl)),
+  facility: async ({serverUrl}, provide) =>
+    provide(await createFacility(serverUrl)),
 
   async sampleLogins({serverUrl}, provide) {
     const logins = await listTestLogins(serverUrl);
@@ -39,7 +46,10 @@ export const test = baseTest.extend<Fixtures>({
     await provide(Object.fromEntries(entries));
   },
 
-  device: [({page, serverUrl}, provide) => provideDevice(page, serverUrl, provide), {auto: true}],
+  device: [
+    ({page, serverUrl}, provide) => provideDevice(page, serverUrl, provide),
+    {auto: true},
+  ],
 
   async secondDevice({browser, serverUrl}, provide) {
     const context = await browser.newContext();

@@ -3,7 +3,12 @@ import path from 'node:path';
 import type {Page} from '@playwright/test';
 import {writeContactSheet} from './contactSheet';
 import type {Capture} from './contactSheet';
-import {applyVariant, formatVariantName, getCurrentVariant, listVariantRows} from './variants';
+import {
+  applyVariant,
+  formatVariantName,
+  getCurrentVariant,
+  listVariantRows,
+} from './variants';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../screenshots');
 
@@ -14,7 +19,10 @@ const SAFE_AREA_INSETS = {top: 24, bottom: 16};
 const MAX_RETAKE_COUNT = 5;
 
 function takeScreenshot(page: Page): Promise<Buffer> {
-  return page.screenshot({animations: 'disabled', style: '#panel {display: none}'});
+  return page.screenshot({
+    animations: 'disabled',
+    style: '#panel {display: none}',
+  });
 }
 
 /** Repeats the screenshot until two in a row are equal, so that transitions have ended. */
@@ -34,11 +42,16 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
  * Writes each variant of what `page` shows to `screenshots/<stateName>/`, and all of them to the
  * contact sheet `screenshots/<stateName>.png`. It then restores the page's variant.
  */
-export async function captureState(page: Page, stateName: string): Promise<void> {
+export async function captureState(
+  page: Page,
+  stateName: string,
+): Promise<void> {
   const stateDirectory = path.join(OUTPUT_DIRECTORY, stateName);
   await mkdir(stateDirectory, {recursive: true});
   const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Emulation.setSafeAreaInsetsOverride', {insets: SAFE_AREA_INSETS});
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: SAFE_AREA_INSETS,
+  });
 
   const initialVariant = await getCurrentVariant(page);
   const captureRows: Capture[][] = [];
@@ -54,5 +67,9 @@ export async function captureState(page: Page, stateName: string): Promise<void>
     captureRows.push(captures);
   }
   await applyVariant(page, initialVariant);
-  await writeContactSheet(page.context().browser()!, captureRows, `${stateDirectory}.png`);
+  await writeContactSheet(
+    page.context().browser()!,
+    captureRows,
+    `${stateDirectory}.png`,
+  );
 }

@@ -16,11 +16,17 @@ function renderCapture({variantName, image}: Capture): string {
   return `<figure>${variantName}<img src="data:image/png;base64,${image.toString('base64')}"></figure>`;
 }
 
-export async function writeContactSheet(browser: Browser, captureRows: Capture[][], outputPath: string): Promise<void> {
+export async function writeContactSheet(
+  browser: Browser,
+  captureRows: Capture[][],
+  outputPath: string,
+): Promise<void> {
   // A few captures are easier to compare side by side.
   const captures = captureRows.flat();
   const rows = captures.length <= 4 ? [captures] : captureRows;
-  const body = rows.map(row => `<div>${row.map(renderCapture).join('')}</div>`).join('');
+  const body = rows
+    .map(row => `<div>${row.map(renderCapture).join('')}</div>`)
+    .join('');
   const page = await browser.newPage();
   await page.setContent(`<!doctype html><style>${STYLE}</style>${body}`);
   await page.locator('body').screenshot({path: outputPath});
