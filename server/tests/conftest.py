@@ -3,4 +3,5 @@ pytest_plugins = [
     "tests.fixtures.gateways",
     "tests.fixtures.application",
     "tests.fixtures.members",
+    "tests.fixtures.devices",
 ]

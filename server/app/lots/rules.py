@@ -54,19 +54,32 @@ def get_surviving_events(events: Sequence[StageEvent]) -> list[StageEvent]:
     return sorted(surviving_events, key=lambda event: (event.at, event.change_sequence))
 
 
+def get_entered_stages(events: Sequence[StageEvent]) -> set[Stage]:
+    """Return the stages with a surviving transition. Received is implicit."""
+    return {Stage.RECEIVED} | {
+        event.stage
+        for event in get_surviving_events(events)
+        if event.kind == StageEventKind.TRANSITION
+    }
+
+
 def get_latest_weight(events: Iterable[StageEvent]) -> Decimal | None:
     weights = [event.weight_kg for event in events if event.weight_kg is not None]
     return weights[-1] if weights else None
 
 
+def is_transition_to(event: StageEvent, stage: Stage) -> bool:
+    return event.kind == StageEventKind.TRANSITION and event.stage == stage
+
+
 def is_intake_event(event: StageEvent) -> bool:
-    return event.kind == StageEventKind.TRANSITION and event.stage == Stage.RECEIVED
+    return is_transition_to(event, Stage.RECEIVED)
 
 
 def derive_lot_state(raw_kg: Decimal, events: Sequence[StageEvent]) -> LotState:
     surviving_events = get_surviving_events(events)
     transitions = [event for event in surviving_events if event.kind == StageEventKind.TRANSITION]
-    entered_stages = {Stage.RECEIVED} | {event.stage for event in transitions}
+    entered_stages = get_entered_stages(events)
     furthest_stage = next(stage for stage in reversed(STAGE_ORDER) if stage in entered_stages)
     is_cancelled = Stage.CANCELLED in entered_stages and furthest_stage != Stage.PICKED_UP
     is_charge_waived = is_cancelled and any(event.waives_charge for event in transitions)

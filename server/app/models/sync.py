@@ -37,7 +37,11 @@ class Tombstone(FacilityScopedModel, table=True):
     """Tells devices to drop a row that was purged or that left a customer's scope."""
 
     __tablename__ = "tombstones"
-    __table_args__ = (Index(None, "facility_id", "change_sequence"), TABLE_OPTIONS)
+    __table_args__ = (
+        Index(None, "facility_id", "change_sequence"),
+        Index(None, "facility_id", "lot_code"),
+        TABLE_OPTIONS,
+    )
 
     table: SyncTable = Field(sa_type=create_enum_type(SyncTable))
     row_id: str = Field(sa_type=IdType, index=True)
@@ -45,6 +49,8 @@ class Tombstone(FacilityScopedModel, table=True):
     customer_id: str = Field(sa_type=IdType)
     # False when the row still exists, so owners and staff keep it.
     is_purged: bool
+    # Set for a lot, so that its code is never reused.
+    lot_code: str | None = Field(default=None, max_length=16)
 
 
 class AppliedItem(SQLModel, table=True):

@@ -1,8 +1,8 @@
 """The payload that a device may push for each table."""
 
-from typing import ClassVar, Literal, Self
+from typing import Annotated, ClassVar, Literal, Self
 
-from pydantic import Field, model_validator
+from pydantic import AfterValidator, Field, model_validator
 
 from app.core.field_types import (
     Amount,
@@ -31,6 +31,7 @@ from app.models.enums import (
     Stage,
     StageEventKind,
 )
+from app.notifications.templates import validate_templates
 from app.sync.rows import ChannelSettings
 
 
@@ -67,7 +68,7 @@ class FacilityPayload(EditPayload):
     currency: CurrencyCode | None = None
     time_zone: TimeZoneName | None = None
     channels: ChannelSettings | None = None
-    templates: dict[Stage, LongText] | None = None
+    templates: Annotated[dict[Stage, LongText], AfterValidator(validate_templates)] | None = None
     staff_can_take_payments: bool | None = None
     upi_id: UpiId | None = None
 

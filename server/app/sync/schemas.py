@@ -42,6 +42,13 @@ class BaseItem(ApiModel):
         default=False, description="The item was acknowledged before a server restore."
     )
 
+    @model_validator(mode="before")
+    @classmethod
+    def default_delete_payload(cls, value: object) -> object:
+        if isinstance(value, dict) and value.get("op") == "delete" and not value.get("payload"):
+            return value | {"payload": {}}
+        return value
+
 
 class FacilityItem(BaseItem):
     table: Literal["facilities"]
@@ -160,11 +167,14 @@ class TombstoneRow(ApiModel):
     row_id: str
 
 
-class PullResponse(ApiModel):
-    changes: Changes
+class PullMetadata(ApiModel):
     tombstones: list[TombstoneRow] = Field(description="Apply these before `changes`.")
     cursor: str
     has_more: bool
     progress: float = Field(description="The share of the change sequence covered, from 0 to 1.")
     last_lot_number: int
     available_channels: list[Channel] = Field(description="The channels that have a gateway.")
+
+
+class PullResponse(PullMetadata):
+    changes: Changes

@@ -201,6 +201,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("is_purged", sa.Boolean(), nullable=False),
+        sa.Column("lot_code", sa.String(16), nullable=True),
         sa.ForeignKeyConstraint(
             ["facility_id"], ["facilities.id"], name=op.f("fk_tombstones_facility_id")
         ),
@@ -212,6 +213,12 @@ def upgrade() -> None:
         op.f("ix_tombstones_facility_id_change_sequence"),
         "tombstones",
         ["facility_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tombstones_facility_id_lot_code"),
+        "tombstones",
+        ["facility_id", "lot_code"],
         unique=False,
     )
     op.create_index(op.f("ix_tombstones_row_id"), "tombstones", ["row_id"], unique=False)
