@@ -31,7 +31,8 @@ export const INITIAL_SCHEMA = [
     bagCount INTEGER, gradeNote TEXT, deleted INTEGER NOT NULL,
     createdBy TEXT NOT NULL, createdAt INTEGER NOT NULL, updatedAt INTEGER NOT NULL
   )`,
-  'CREATE INDEX lotsByUpdate ON lots (updatedAt)',
+  // Covers the searched columns, so that a search reads only the matching rows.
+  'CREATE INDEX lotsByUpdate ON lots (updatedAt, code, alternateCode, customerId, deleted)',
   'CREATE INDEX lotsByCreation ON lots (createdAt)',
   'CREATE INDEX lotsByStage ON lots (stage, deleted, updatedAt)',
   'CREATE INDEX lotsByCustomer ON lots (customerId, createdAt)',
@@ -46,6 +47,7 @@ export const INITIAL_SCHEMA = [
   'CREATE INDEX stageEventsByLot ON stageEvents (lotId)',
   `CREATE INDEX stageEventsByTime ON stageEvents (stage, at)
     WHERE stage = 'dried' OR stage = 'picked_up'`,
+  "CREATE INDEX rollbacksByLot ON stageEvents (lotId, kind) WHERE kind = 'rollback'",
 
   `CREATE TABLE ledgerEntries (
     id TEXT PRIMARY KEY, changeSequence INTEGER,

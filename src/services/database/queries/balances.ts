@@ -60,6 +60,7 @@ export function getBalanceTotals(
   reader: SqlReader,
   endAt: Timestamp = Number.MAX_SAFE_INTEGER,
 ): Promise<BalanceTotals> {
+  // The OFFSET stops SQLite from inlining the subquery and summing each balance four times.
   return selectAggregateRow(
     reader,
     `SELECT
@@ -67,9 +68,9 @@ export function getBalanceTotals(
        COALESCE(SUM(balanceMinor > 0), 0) AS owingCustomerCount,
        COALESCE(SUM(MAX(-balanceMinor, 0)), 0) AS creditMinor,
        COALESCE(SUM(balanceMinor < 0), 0) AS creditCustomerCount
-     FROM (SELECT SUM(amountMinor) AS balanceMinor
-           FROM ledgerEntries INDEXED BY ledgerEntriesByCustomer
-           WHERE at < ? GROUP BY customerId)`,
+     FROM (SELECT (SELECT SUM(amountMinor) FROM ledgerEntries
+                   WHERE customerId = customers.id AND at < ?) AS balanceMinor
+           FROM customers LIMIT -1 OFFSET 0)`,
     [endAt],
   );
 }

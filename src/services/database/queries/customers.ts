@@ -32,15 +32,15 @@ const NAME_ORDER = "name = '', name COLLATE NOCASE, customers.id";
 // to the balance. Each step of the recursion moves one debt back, until `uncoveredMinor` is
 // used up. A reversed entry and its reversal are not debts.
 const PREVIOUS_DEBT = `
-  SELECT walk.customerId, walk.balanceMinor, walk.uncoveredMinor - debt.amountMinor, debt.at, debt.rowid
+  SELECT walk.customerId, balanceMinor, uncoveredMinor - amountMinor, at, amountMinor, debt.rowid
   FROM walk JOIN ledgerEntries debt ON debt.rowid = (
     SELECT rowid FROM ledgerEntries entry
-    WHERE customerId = walk.customerId AND amountMinor > 0
-      AND at <= walk.debtAt AND (at < walk.debtAt OR rowid < walk.debtRowId)
+    WHERE customerId = walk.customerId AND amountMinor > 0 AND at <= debtAt
+      AND (at < debtAt OR amountMinor < debtMinor OR (amountMinor = debtMinor AND rowid < debtRowId))
       AND reversedEntryId IS NULL
       AND NOT EXISTS (SELECT 1 FROM ledgerEntries WHERE reversedEntryId = entry.id)
-    ORDER BY at DESC, rowid DESC LIMIT 1)
-  WHERE walk.uncoveredMinor > 0`;
+    ORDER BY at DESC, amountMinor DESC, rowid DESC LIMIT 1)
+  WHERE uncoveredMinor > 0`;
 
 function buildListSql(sortOrder: CustomerSortOrder, whereSql: string): string {
   switch (sortOrder) {
@@ -55,10 +55,9 @@ function buildListSql(sortOrder: CustomerSortOrder, whereSql: string): string {
         ORDER BY balanceMinor DESC, ${NAME_ORDER} LIMIT ? OFFSET ?`;
     case 'oldestDebt':
       return `
-        WITH RECURSIVE walk (customerId, balanceMinor, uncoveredMinor, debtAt, debtRowId) AS (
-          SELECT customers.id, TOTAL(amountMinor), TOTAL(amountMinor), ${Number.MAX_SAFE_INTEGER}, 0
-          FROM customers LEFT JOIN ledgerEntries ON customerId = customers.id
-          WHERE ${whereSql} GROUP BY customers.rowid
+        WITH RECURSIVE walk (customerId, balanceMinor, uncoveredMinor, debtAt, debtMinor, debtRowId) AS (
+          SELECT id, balanceMinor, balanceMinor, ${Number.MAX_SAFE_INTEGER}, 0, 0 FROM (
+            SELECT id, ${BALANCE} AS balanceMinor FROM customers WHERE ${whereSql} GROUP BY id)
           UNION ALL ${PREVIOUS_DEBT})
         SELECT customers.*, balanceMinor, CASE WHEN balanceMinor > 0 THEN debtAt END AS oldestDebtAt
         FROM walk JOIN customers ON customers.id = walk.customerId WHERE uncoveredMinor <= 0

@@ -75,17 +75,21 @@ function createEnteredStageCondition(
   {startAt, endAt}: TimestampRange,
 ): SqlCondition {
   // `stage` is a literal because SQLite cannot match a partial index to a parameter.
+  const isSurvivingTransition = `
+    stage = '${stage}' AND kind = 'transition' AND NOT EXISTS (
+      SELECT 1 FROM stageEvents
+      WHERE lotId = event.lotId AND kind = 'rollback' AND instr(undoneEventIds, event.id))`;
+  // Only a lot received before the range can have an earlier transition.
   return createCondition(
     `lots.id IN (
-       SELECT lotId FROM stageEvents candidate
-       WHERE stage = '${stage}' AND at >= ? AND at < ? AND at = (
-         SELECT MIN(at) FROM stageEvents event INDEXED BY stageEventsByLot
-         WHERE lotId = candidate.lotId AND stage = '${stage}' AND kind = 'transition'
-           AND NOT EXISTS (
-             SELECT 1 FROM stageEvents
-             WHERE lotId = event.lotId AND kind = 'rollback' AND instr(undoneEventIds, event.id))))`,
+       SELECT lotId FROM stageEvents event WHERE ${isSurvivingTransition} AND at >= ? AND at < ?)
+     AND (createdAt >= ? OR NOT EXISTS (
+       SELECT 1 FROM stageEvents event INDEXED BY stageEventsByLot
+       WHERE lotId = lots.id AND ${isSurvivingTransition} AND at < ?))`,
     startAt,
     endAt,
+    startAt,
+    startAt,
   );
 }
 

@@ -14,7 +14,7 @@ const SIMILAR_LOT_WINDOW_MS = 10 * 60_000;
 export interface LotListItem extends Lot {
   /** Empty if the customer is anonymised or has not been synced yet. */
   customerName: string;
-  /** The lot's newest notification log has failed. */
+  /** The lot's newest notification log has failed, other than by being cancelled. */
   isUndelivered: boolean;
 }
 
@@ -32,7 +32,8 @@ type LotListRow = Omit<LotListItem, 'isUndelivered'> & {
 const SELECT_LOT_LIST_ROWS = `
   SELECT lots.*,
     ${CUSTOMER_NAME_COLUMN},
-    (SELECT status = 'failed' FROM notificationLogs WHERE lotId = lots.id
+    (SELECT status = 'failed' AND error IS NOT 'cancelled'
+     FROM notificationLogs WHERE lotId = lots.id
      ORDER BY messageSequence DESC, deliveryIndex DESC LIMIT 1) AS isUndelivered
   FROM lots`;
 
@@ -44,8 +45,9 @@ function createSearchCondition(searchText: string): SqlCondition {
   const nameCondition = createNameCondition(searchText);
   return joinConditions('OR', [
     createLotCodeCondition(searchText),
+    // The unary plus makes SQLite walk `lotsByUpdate` and stop at a full page.
     createCondition(
-      `lots.customerId IN (SELECT id FROM customers WHERE ${nameCondition.sql})`,
+      `+lots.customerId IN (SELECT id FROM customers WHERE ${nameCondition.sql})`,
       ...nameCondition.parameters,
     ),
   ]);
