@@ -1,0 +1,166 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StatusBar, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useOpenDrawer} from '../../context/DrawerContext';
+import {makeStyles, SIZES, useColors, type ColorName} from '../../theme';
+import {IconButton, type IconButtonProps} from '../controls/IconButton';
+import {Text} from '../display/Text';
+
+const MAX_HEADER_FONT_SCALE = 1.3;
+
+type HeaderColors = Record<
+  'background' | 'title' | 'subtitle' | 'icon',
+  ColorName
+>;
+
+const DRAWER_COLORS: HeaderColors = {
+  background: 'card',
+  title: 'accent',
+  subtitle: 'secondaryText',
+  icon: 'text',
+};
+const NESTED_COLORS: HeaderColors = {
+  background: 'nestedHeader',
+  title: 'onPrimary',
+  subtitle: 'onPrimary',
+  icon: 'onPrimary',
+};
+
+interface HeaderProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** `false` entries are skipped, so an action can be conditional. */
+  actions?: (IconButtonProps | false)[];
+}
+
+interface HeaderBarProps extends HeaderProps {
+  leadingAction: IconButtonProps;
+  headerColors: HeaderColors;
+}
+
+function HeaderBar({
+  title,
+  subtitle,
+  actions = [],
+  leadingAction,
+  headerColors,
+  children,
+}: HeaderBarProps) {
+  const styles = useStyles();
+  const backgroundColor = useColors()[headerColors.background];
+  const {top} = useSafeAreaInsets();
+  return (
+    <View style={{backgroundColor, paddingTop: top}}>
+      <View style={styles.bar}>
+        <IconButton color={headerColors.icon} {...leadingAction} />
+        <View style={styles.titles}>
+          <Text
+            role="heading"
+            variant="title"
+            color={headerColors.title}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text
+              variant="small"
+              color={headerColors.subtitle}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              style={styles.subtitle}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions.map(
+          action =>
+            action && (
+              <IconButton
+                key={action.label}
+                color={headerColors.icon}
+                {...action}
+              />
+            ),
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** The header of a drawer destination. `children` are its search field and filters. */
+export function DrawerHeader({children, ...headerProps}: HeaderProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const openDrawer = useOpenDrawer();
+  return (
+    <HeaderBar
+      headerColors={DRAWER_COLORS}
+      leadingAction={{
+        icon: 'menu',
+        label: t('actions.openMenu'),
+        onPress: openDrawer,
+      }}
+      {...headerProps}>
+      {children ? <View style={styles.tools}>{children}</View> : null}
+    </HeaderBar>
+  );
+}
+
+interface NestedHeaderProps extends HeaderProps {
+  /** Forms use `close`. */
+  backIcon?: 'arrow-left' | 'close';
+  /** Defaults to going back one screen. */
+  onBack?(): void;
+}
+
+/** The header of a pushed screen. `children` are its search field and filters. */
+export function NestedHeader({
+  backIcon = 'arrow-left',
+  onBack,
+  children,
+  ...headerProps
+}: NestedHeaderProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  return (
+    <HeaderBar
+      headerColors={NESTED_COLORS}
+      leadingAction={{
+        icon: backIcon,
+        label: t(backIcon === 'close' ? 'actions.close' : 'actions.back'),
+        onPress: onBack ?? navigation.goBack,
+      }}
+      {...headerProps}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      {children ? (
+        <View style={[styles.tools, styles.nestedTools]}>{children}</View>
+      ) : null}
+    </HeaderBar>
+  );
+}
+
+const useStyles = makeStyles(({colors, spacing}) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZES.header,
+    paddingHorizontal: spacing.xs,
+  },
+  titles: {flex: 1, padding: spacing.xs},
+  subtitle: {marginTop: -3},
+  tools: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: 10,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  nestedTools: {paddingTop: 10},
+}));

@@ -1,0 +1,89 @@
+import type {PropsWithChildren} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {makeStyles, type Tone} from '../../theme';
+import {Button} from '../controls/Button';
+import {IconBadge, type IconName} from '../display/Icon';
+import {Text} from '../display/Text';
+import {BottomSheet} from './BottomSheet';
+import type {OverlayProps} from './SlidingModal';
+
+interface ConfirmationSheetProps extends OverlayProps, PropsWithChildren {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  /** The caller closes the sheet, usually once the action has succeeded. */
+  onConfirm(): void;
+  cancelLabel?: string;
+  /** Defaults to `onClose`. */
+  onCancel?(): void;
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  error?: unknown;
+}
+
+export function ConfirmationSheet({
+  icon,
+  isDestructive = false,
+  tone = isDestructive ? 'error' : 'accent',
+  message,
+  confirmLabel,
+  onConfirm,
+  cancelLabel,
+  onCancel,
+  isBusy,
+  children,
+  ...sheetProps
+}: ConfirmationSheetProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  return (
+    <BottomSheet
+      isTitleHidden
+      actions={
+        <>
+          <Button
+            variant="tonal"
+            label={cancelLabel ?? t('actions.cancel')}
+            onPress={onCancel ?? sheetProps.onClose}
+            style={styles.button}
+          />
+          <Button
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            isBusy={isBusy}
+            onPress={onConfirm}
+            style={styles.button}
+          />
+        </>
+      }
+      {...sheetProps}>
+      <View style={styles.summary}>
+        <View style={styles.badge}>
+          <IconBadge name={icon} tone={tone} size={64} />
+        </View>
+        <Text role="heading" variant="title" align="center">
+          {sheetProps.title}
+        </Text>
+        {message !== undefined && (
+          <Text color="secondaryText" align="center">
+            {message}
+          </Text>
+        )}
+      </View>
+      {children}
+    </BottomSheet>
+  );
+}
+
+const useStyles = makeStyles(({spacing}) => ({
+  summary: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  badge: {alignSelf: 'center', marginBottom: spacing.xs},
+  button: {minWidth: '48%'},
+}));

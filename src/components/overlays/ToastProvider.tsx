@@ -1,0 +1,106 @@
+import {useCallback, useEffect, useState, type PropsWithChildren} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  ToastContext,
+  type ShowToast,
+  type ToastOptions,
+} from '../../context/ToastContext';
+import {makeStyles, RADII, SHADOWS, SIZES} from '../../theme';
+import {Button} from '../controls/Button';
+import {Icon} from '../display/Icon';
+import {Text} from '../display/Text';
+import {KeyboardAvoider} from '../layout/KeyboardAvoider';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 7000;
+// Clears the action bar and the floating button.
+const BOTTOM_OFFSET = 84;
+
+interface Toast extends ToastOptions {
+  message: string;
+}
+
+function ToastView({toast, onHide}: {toast: Toast; onHide(): void}) {
+  const styles = useStyles();
+  const marginBottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const {message, action, isError} = toast;
+  return (
+    <View
+      role="status"
+      style={[styles.toast, !action && styles.passive, {marginBottom}]}>
+      <Icon
+        name={isError ? 'alert-circle-outline' : 'check-circle-outline'}
+        size={20}
+        color="onPrimary"
+      />
+      <Text color="onPrimary" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          variant="text"
+          label={action.label}
+          labelColor="toastAction"
+          style={styles.action}
+          onPress={() => {
+            onHide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+export function ToastProvider({children}: PropsWithChildren) {
+  const styles = useStyles();
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  const showToast = useCallback<ShowToast>((message, options) => {
+    AccessibilityInfo.announceForAccessibility(message);
+    setToast({message, ...options});
+  }, []);
+
+  useEffect(() => {
+    if (toast === null) {
+      return;
+    }
+    const duration =
+      toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), duration);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      <KeyboardAvoider style={styles.layer}>
+        {toast && <ToastView toast={toast} onHide={() => setToast(null)} />}
+      </KeyboardAvoider>
+    </ToastContext>
+  );
+}
+
+const useStyles = makeStyles(({colors, spacing}) => ({
+  layer: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: SIZES.touchTarget,
+    marginHorizontal: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: RADII.control,
+    backgroundColor: colors.toast,
+    boxShadow: SHADOWS.floating,
+  },
+  passive: {pointerEvents: 'none'},
+  message: {flex: 1, paddingVertical: spacing.md},
+  action: {maxWidth: '45%'},
+}));

@@ -1,0 +1,20 @@
+import type {UseQueryResult} from '@tanstack/react-query';
+import type {ReactNode} from 'react';
+import {ErrorState} from './ProblemStates';
+import {SkeletonState} from './SkeletonState';
+
+interface QueryContentProps<Data> {
+  query: UseQueryResult<Data>;
+  children(data: Data): ReactNode;
+}
+
+/** Renders a skeleton while `query` loads, an error with Retry if it fails, and otherwise `children`. */
+export function QueryContent<Data>({query, children}: QueryContentProps<Data>) {
+  if (query.isPending) {
+    return <SkeletonState />;
+  }
+  if (query.isError) {
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  }
+  return children(query.data);
+}

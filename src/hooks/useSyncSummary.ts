@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+import {useFormatters} from './useFormatters';
+import {useSyncState} from './useSyncState';
+
+const STATUS_STYLES = {
+  failed: {tone: 'error', icon: 'cloud-alert-outline'},
+  offline: {tone: 'warning', icon: 'cloud-off-outline'},
+  delayed: {tone: 'warning', icon: 'cloud-alert-outline'},
+  pending: {tone: 'accent', icon: 'cloud-upload-outline'},
+  synced: {tone: 'success', icon: 'cloud-check-outline'},
+} as const;
+
+/** Describes the sync state for the banner, the drawer and the sync screen. */
+export function useSyncSummary() {
+  const {t} = useTranslation('outbox');
+  const {formatRelativeTime} = useFormatters();
+  const isOnline = useSyncState('isOnline');
+  const errorCode = useSyncState('errorCode');
+  const pendingCount = useSyncState('pendingCount');
+  const failedCount = useSyncState('failedCount');
+  const lastSyncedAt = useSyncState('lastSyncedAt');
+
+  function getStatus(): keyof typeof STATUS_STYLES {
+    if (failedCount > 0) {
+      return 'failed';
+    }
+    if (!isOnline) {
+      return 'offline';
+    }
+    if (errorCode !== null) {
+      return 'delayed';
+    }
+    return pendingCount > 0 ? 'pending' : 'synced';
+  }
+
+  const status = getStatus();
+  const titleParts = [
+    !isOnline && t('summary.offline'),
+    status === 'delayed' && t('summary.delayed'),
+    failedCount > 0 && t('summary.failed', {count: failedCount}),
+    pendingCount > 0 && t('summary.pending', {count: pendingCount}),
+    status === 'synced' && t('summary.synced'),
+  ];
+
+  return {
+    status,
+    ...STATUS_STYLES[status],
+    title: titleParts.filter(Boolean).join(' · '),
+    lastSyncText:
+      lastSyncedAt === null
+        ? undefined
+        : t('summary.lastSync', {time: formatRelativeTime(lastSyncedAt)}),
+  };
+}

@@ -1,0 +1,3 @@
+import type {Locale} from '../../types';
+
+export const ml: Partial<Locale> = {};

@@ -1,0 +1,10 @@
+import type {en} from './locales/en';
+
+type Translated<Source> = {
+  [Key in keyof Source]: Source[Key] extends string
+    ? string
+    : Translated<Source[Key]>;
+};
+
+/** The English namespaces and keys, with any text as values. */
+export type Locale = Translated<typeof en>;

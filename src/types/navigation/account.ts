@@ -1,0 +1,4 @@
+export type AccountParamList = {
+  Outbox: undefined;
+  Account: undefined;
+};

@@ -1,0 +1,3 @@
+export type CsvParamList = {
+  CustomerImport: undefined;
+};

@@ -1,0 +1,4 @@
+export type CustomerParamList = {
+  Customers: undefined;
+  CustomerDetail: {customerId: string};
+};

@@ -1,0 +1,5 @@
+export type LotParamList = {
+  Lots: undefined;
+  NewLot: {customerId?: string} | undefined;
+  LotDetail: {lotId: string};
+};

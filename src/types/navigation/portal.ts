@@ -1,0 +1,4 @@
+export type PortalParamList = {
+  MyLots: undefined;
+  MyStatement: undefined;
+};

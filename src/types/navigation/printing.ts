@@ -1,0 +1,3 @@
+export type PrintingParamList = {
+  Printers: undefined;
+};

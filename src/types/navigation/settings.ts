@@ -1,0 +1,4 @@
+export type SettingsParamList = {
+  FacilitySettings: undefined;
+  Staff: undefined;
+};
