@@ -1,3 +1,4 @@
+import {PrintingHost} from '../components/printing/PrintingHost';
 import {RootStack} from './RootStack';
 import {ThemedNavigationContainer} from './ThemedNavigationContainer';
 
@@ -5,7 +6,9 @@ import {ThemedNavigationContainer} from './ThemedNavigationContainer';
 export function SignedInApp() {
   return (
     <ThemedNavigationContainer>
-      <RootStack />
+      <PrintingHost>
+        <RootStack />
+      </PrintingHost>
     </ThemedNavigationContainer>
   );
 }

@@ -47,6 +47,21 @@ function padLines(lines: string[], columnCount: number): string[] {
   return lines.map(line => line.padEnd(columnCount));
 }
 
+function encodeRow(
+  leftText: string,
+  rightText: string,
+  style: TextStyle,
+  widthMm: PaperWidthMm,
+): number[] {
+  const columnCount = getColumnCount(widthMm, style);
+  const lines = layOutRow(
+    toPrintableText(leftText),
+    toPrintableText(rightText),
+    columnCount,
+  );
+  return encodeLines(padLines(lines, columnCount), style);
+}
+
 function encodeBlock(block: Block, widthMm: PaperWidthMm): number[] {
   switch (block.kind) {
     case 'text': {
@@ -57,15 +72,10 @@ function encodeBlock(block: Block, widthMm: PaperWidthMm): number[] {
         block.style,
       );
     }
-    case 'row': {
-      const columnCount = getColumnCount(widthMm, block.style);
-      const lines = layOutRow(
-        toPrintableText(block.label),
-        toPrintableText(block.value),
-        columnCount,
-      );
-      return encodeLines(padLines(lines, columnCount), block.style);
-    }
+    case 'row':
+      return encodeRow(block.label, block.value, block.style, widthMm);
+    case 'detail':
+      return encodeRow(block.leftText, block.rightText, 'normal', widthMm);
     case 'divider':
       return encodeLines(['-'.repeat(COLUMN_COUNTS[widthMm])], 'normal');
     case 'qrCode':

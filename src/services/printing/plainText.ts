@@ -5,7 +5,11 @@ function renderBlockLines(block: Block): string[] {
     case 'text':
       return [block.text];
     case 'row':
-      return [block.label ? `${block.label}: ${block.value}` : block.value];
+      return [`${block.label}: ${block.value}`];
+    case 'detail':
+      return [
+        `  ${[block.leftText, block.rightText].filter(Boolean).join(' · ')}`,
+      ];
     case 'divider':
       return [''];
     case 'qrCode':

@@ -4,6 +4,8 @@ export type TextStyle = 'normal' | 'bold' | 'tall' | 'large';
 export type Block =
   | {kind: 'text'; text: string; style: TextStyle; isCentered: boolean}
   | {kind: 'row'; label: string; value: string; style: TextStyle}
+  /** A secondary line under a row. Either text may be empty. */
+  | {kind: 'detail'; leftText: string; rightText: string}
   | {kind: 'divider'}
   | {kind: 'qrCode'; content: string};
 
@@ -29,4 +31,13 @@ export function createRow(
   style: TextStyle = 'normal',
 ): Block {
   return {kind: 'row', label, value, style};
+}
+
+export function createDetail(leftText: string, rightText: string): Block {
+  return {kind: 'detail', leftText, rightText};
+}
+
+/** Drops the `false` items, so that a block can be conditional. */
+export function collectBlocks(...items: (Block | false)[]): Block[] {
+  return items.filter(item => item !== false);
 }
