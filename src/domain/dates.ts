@@ -3,6 +3,7 @@ import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-ran
 import type {DateRange, LocalDate, Timestamp} from '../types/entities';
 
 export const DEFAULT_TIME_ZONE = 'Asia/Kolkata';
+export const MAX_TIMESTAMP: Timestamp = Number.MAX_SAFE_INTEGER;
 const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 
 /** `startAt` is included and `endAt` is excluded. */

@@ -1,3 +1,4 @@
+import {MAX_TIMESTAMP} from '../../../domain/dates';
 import type {MinorUnits, Timestamp} from '../../../types/entities';
 import type {SqlReader} from '../Database';
 import {selectAggregateRow} from './aggregates';
@@ -44,7 +45,7 @@ export function calculateOpeningBalance(
 export async function getCustomerBalance(
   reader: SqlReader,
   customerId: string,
-  endAt: Timestamp = Number.MAX_SAFE_INTEGER,
+  endAt: Timestamp = MAX_TIMESTAMP,
 ): Promise<MinorUnits> {
   const {balanceMinor} = await selectAggregateRow<{balanceMinor: MinorUnits}>(
     reader,
@@ -58,7 +59,7 @@ export async function getCustomerBalance(
 /** Totals the balances over the entries dated before `endAt`, by default all of them. */
 export function getBalanceTotals(
   reader: SqlReader,
-  endAt: Timestamp = Number.MAX_SAFE_INTEGER,
+  endAt: Timestamp = MAX_TIMESTAMP,
 ): Promise<BalanceTotals> {
   // The OFFSET stops SQLite from inlining the subquery and summing each balance four times.
   return selectAggregateRow(

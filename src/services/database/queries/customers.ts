@@ -1,3 +1,4 @@
+import {MAX_TIMESTAMP} from '../../../domain/dates';
 import type {Customer, MinorUnits, Timestamp} from '../../../types/entities';
 import type {SqlReader} from '../Database';
 import {selectEntities} from '../entityTables';
@@ -30,10 +31,11 @@ const NAME_ORDER = "name = '', name COLLATE NOCASE, customers.id";
 
 // Payments settle the oldest debts first, so the unpaid debts are the newest ones that add up
 // to the balance. Each step of the recursion moves one debt back, until `uncoveredMinor` is
-// used up. A reversed entry and its reversal are not debts.
+// used up or no debt is left. A reversed entry and its reversal are not debts.
 const PREVIOUS_DEBT = `
-  SELECT walk.customerId, balanceMinor, uncoveredMinor - amountMinor, at, amountMinor, debt.rowid
-  FROM walk JOIN ledgerEntries debt ON debt.rowid = (
+  SELECT walk.customerId, balanceMinor, COALESCE(uncoveredMinor - amountMinor, 0),
+    COALESCE(at, debtAt), amountMinor, debt.rowid
+  FROM walk LEFT JOIN ledgerEntries debt ON debt.rowid = (
     SELECT rowid FROM ledgerEntries entry
     WHERE customerId = walk.customerId AND amountMinor > 0 AND at <= debtAt
       AND (at < debtAt OR amountMinor < debtMinor OR (amountMinor = debtMinor AND rowid < debtRowId))
@@ -56,10 +58,10 @@ function buildListSql(sortOrder: CustomerSortOrder, whereSql: string): string {
     case 'oldestDebt':
       return `
         WITH RECURSIVE walk (customerId, balanceMinor, uncoveredMinor, debtAt, debtMinor, debtRowId) AS (
-          SELECT id, balanceMinor, balanceMinor, ${Number.MAX_SAFE_INTEGER}, 0, 0 FROM (
+          SELECT id, balanceMinor, balanceMinor, ${MAX_TIMESTAMP}, 0, 0 FROM (
             SELECT id, ${BALANCE} AS balanceMinor FROM customers WHERE ${whereSql} GROUP BY id)
           UNION ALL ${PREVIOUS_DEBT})
-        SELECT customers.*, balanceMinor, CASE WHEN balanceMinor > 0 THEN debtAt END AS oldestDebtAt
+        SELECT customers.*, balanceMinor, NULLIF(debtAt, ${MAX_TIMESTAMP}) AS oldestDebtAt
         FROM walk JOIN customers ON customers.id = walk.customerId WHERE uncoveredMinor <= 0
         ORDER BY debtAt, ${NAME_ORDER} LIMIT ? OFFSET ?`;
   }
