@@ -9,10 +9,14 @@ from contextlib import ExitStack
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
+from app.core.clock import get_current_time
+from app.core.database import create_database_engine, open_session
 from app.operations.startup import StartupError, load_settings, run_uvicorn
 from dev.server.application import HUB_ADDRESS_VARIABLE
 from dev.server.databases import create_temporary_database, get_database_url, prepare_database
 from dev.server.gateway_hub import GatewayHub, serve_hub
+from dev.server.logins import LOGINS
+from dev.server.seed.facility import seed_database
 
 HOST = "127.0.0.1"
 EXIT_SIGNALS = (signal.SIGINT, signal.SIGTERM)
@@ -65,6 +69,16 @@ def require_free_port(port: int) -> None:
         ) from error
 
 
+def add_sample_data(database_url: str) -> None:
+    engine = create_database_engine(database_url)
+    with open_session(engine) as session:
+        seed_database(session, get_current_time())
+    engine.dispose()
+    print("Test logins:")
+    for login in LOGINS:
+        print(f"  {login.role:<9}{login.phone}  {login.name}")
+
+
 def run_dev_server(arguments: Namespace) -> None:
     require_free_port(arguments.port)
     for name, value in DEFAULT_ENVIRONMENT.items():
@@ -79,7 +93,10 @@ def run_dev_server(arguments: Namespace) -> None:
             prepare_database(database_url)
         os.environ["DATABASE_URL"] = database_url
         os.environ[HUB_ADDRESS_VARIABLE] = serve_hub(GatewayHub())
+        # Checked here, so that a mistake prints one sentence and not a worker's traceback.
         load_settings(env_file=None)
+        if not arguments.no_seed:
+            add_sample_data(database_url)
 
         print(f"Elakka server: http://{HOST}:{arguments.port} (sign-in codes are printed here)")
         run_uvicorn(

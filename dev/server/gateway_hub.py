@@ -4,9 +4,9 @@ from multiprocessing.managers import BaseManager
 from threading import Thread
 from typing import cast
 
-from app.gateways.inbox import InboxPushTransport
 from sqlmodel import Session
 
+from app.gateways.inbox import InboxPushTransport
 from app.gateways.protocols import SmsMessage, WhatsAppMessage
 from app.models.enums import Channel
 from app.models.facility import Member

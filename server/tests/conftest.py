@@ -1,4 +1,5 @@
 pytest_plugins = [
+    "tests.fixtures.accounts",
     "tests.fixtures.database",
     "tests.fixtures.gateways",
     "tests.fixtures.application",

@@ -4,6 +4,8 @@ from pydantic import SecretStr
 from app.models.account import AuthSession
 
 ALGORITHM = "HS256"
+# Ours have about 170 characters. A much longer one can nest JSON past the recursion limit.
+MAX_TOKEN_LENGTH = 512
 
 
 def encode_token(auth_session: AuthSession, secret: SecretStr) -> str:
@@ -13,6 +15,8 @@ def encode_token(auth_session: AuthSession, secret: SecretStr) -> str:
 
 def decode_session_id(token: str, secret: SecretStr) -> str | None:
     """Return the session id in `token`, or None if the token is forged or expired."""
+    if len(token) > MAX_TOKEN_LENGTH or not token.isascii():
+        return None
     try:
         claims = jwt.decode(
             token,

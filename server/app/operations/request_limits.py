@@ -25,8 +25,8 @@ RATE_WINDOW_SECONDS = 60
 class RequestRateLimiter:
     """Counts requests in this worker's memory, which spares every request a database write."""
 
-    def __init__(self, max_request_count: int) -> None:
-        self.max_request_count = max_request_count
+    def __init__(self, settings: Settings) -> None:
+        self.settings = settings
         self.request_counts: Counter[str] = Counter()
         self.window_end = -math.inf
 
@@ -35,7 +35,7 @@ class RequestRateLimiter:
             self.request_counts.clear()
             self.window_end = now + RATE_WINDOW_SECONDS
         self.request_counts[client_key] += 1
-        if self.request_counts[client_key] > self.max_request_count:
+        if self.request_counts[client_key] > self.settings.request_limit_per_minute:
             raise RateLimitError("requests per minute", math.ceil(self.window_end - now))
 
 
@@ -45,7 +45,7 @@ class RequestLimitMiddleware:
     def __init__(self, app: ASGIApp, settings: Settings) -> None:
         self.app = app
         self.token_secret = settings.token_secret
-        self.rate_limiter = RequestRateLimiter(settings.request_limit_per_minute)
+        self.rate_limiter = RequestRateLimiter(settings)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
