@@ -1,4 +1,4 @@
-import {getI18n} from 'react-i18next';
+import {getLanguage, i18n} from '../../src/i18n';
 import {getSessionManager} from '../../src/services/session/SessionManager';
 import type {Language} from '../../src/types/entities';
 import {signInWithCode} from '../../test/support/devServer';
@@ -17,6 +17,7 @@ export function createPreviewControls(platform: PreviewPlatform) {
   return {
     platform,
     setSwitches,
+    getLanguage,
 
     /** Signs the current user out, then signs in as `phone`. */
     async signIn(phone: string): Promise<void> {
@@ -32,10 +33,8 @@ export function createPreviewControls(platform: PreviewPlatform) {
       await workspace?.sync.requestSync();
     },
 
-    getLanguage: () => getI18n().language as Language,
-
     async setLanguage(language: Language): Promise<void> {
-      await getI18n().changeLanguage(language);
+      await i18n.changeLanguage(language);
     },
   };
 }

@@ -7,7 +7,6 @@ import type {
   PushItem,
   PushPayload,
   PushTable,
-  ServerRow,
 } from '../../src/types/api';
 import type {Stage} from '../../src/types/entities';
 import type {Membership} from '../../src/types/session';
@@ -104,7 +103,7 @@ export class TestFacility {
         },
       );
     }
-    return {id, code, customerId};
+    return {id, code: code!, customerId};
   }
 
   addStageEvent(
@@ -145,18 +144,15 @@ export class TestFacility {
     });
   }
 
-  /** Creates a row, or edits the row `rowId`. Returns the server's row. */
+  /** Creates a row, or edits the row `rowId`. */
   async upsertRow<Table extends PushTable>(
     table: Table,
     payload: PushPayload<Table>,
     rowId: string = randomUUID(),
   ) {
-    return (await this.pushItem({
-      table,
-      rowId,
-      op: 'upsert',
-      payload,
-    })) as ServerRow<Table>;
+    // The server returns a row only if it chose some of its values, such as a lot's code.
+    const row = await this.pushItem({table, rowId, op: 'upsert', payload});
+    return {...payload, ...row, id: rowId} as PushPayload<Table> & RowReference;
   }
 
   async deleteRow(table: PushTable, rowId: string): Promise<void> {

@@ -34,9 +34,9 @@ export class Device {
   }
 
   /** Signs in without the sign-in screens and waits for the first sync. */
-  async signIn({phone}: {phone: string | null}): Promise<void> {
+  async signIn({phone}: {phone?: string | null}): Promise<void> {
     if (!phone) {
-      throw new Error('Cannot sign in a user whose phone is null');
+      throw new Error('Cannot sign in a user without a phone');
     }
     await this.page.evaluate(value => window.preview.signIn(value), phone);
     await this.runSync();
