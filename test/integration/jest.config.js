@@ -1,0 +1,8 @@
+module.exports = {
+  rootDir: '../..',
+  roots: ['<rootDir>/test/integration'],
+  testEnvironment: 'node',
+  testTimeout: 60_000,
+  globalSetup: '<rootDir>/test/integration/globalSetup.ts',
+  globalTeardown: '<rootDir>/test/integration/globalTeardown.ts',
+};
