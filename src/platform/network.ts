@@ -12,16 +12,26 @@ function openWebSocket(
   handlers: WebSocketHandlers,
 ): WebSocketConnection {
   const socket = new WebSocket(url);
+  let isConnecting = true;
   let isCloseRequested = false;
-  // Android ignores `close` on a socket that is still connecting, and opens it anyway.
-  socket.onopen = () => (isCloseRequested ? socket.close() : handlers.onOpen());
+  socket.onopen = () => {
+    isConnecting = false;
+    if (isCloseRequested) {
+      socket.close();
+    } else {
+      handlers.onOpen();
+    }
+  };
   socket.onmessage = event => handlers.onMessage(String(event.data));
   socket.onclose = () => handlers.onClose();
   return {
     send: text => socket.send(text),
     close() {
       isCloseRequested = true;
-      socket.close();
+      // Android ignores `close` while connecting, and React Native ignores a second call.
+      if (!isConnecting) {
+        socket.close();
+      }
     },
   };
 }
@@ -44,7 +54,7 @@ export function createNetwork(): Network {
   // By default iOS polls a Google host. Our own requests show whether the server is reachable.
   NetInfo.configure({reachabilityShouldRun: () => false});
   return {
-    httpAdapter: axios.getAdapter('xhr'),
+    httpAdapter: axios.getAdapter(axios.defaults.adapter),
     openWebSocket,
     subscribeToConnectivity,
   };
