@@ -40,7 +40,7 @@ function createDefaultFakes() {
   } satisfies Platform & {printer: FakePrinter};
 }
 
-/** Creates one in-memory device for Node. To simulate a restart, start the app on it again. */
+/** Creates one in-memory device for Node. */
 export function createFakePlatform<Overrides extends Partial<Platform> = {}>(
   overrides?: Overrides,
 ): FakePlatform & Overrides {
