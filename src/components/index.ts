@@ -37,6 +37,7 @@ export * from './overlays/OptionsSheet';
 export * from './overlays/SlidingModal';
 export * from './overlays/useSheet';
 export * from './states/EmptyState';
+export * from './states/MessageScreen';
 export * from './states/OutboxBanner';
 export * from './states/ProblemStates';
 export * from './states/QueryContent';

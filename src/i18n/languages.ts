@@ -8,3 +8,8 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   ml: 'മലയാളം',
   ta: 'தமிழ்',
 };
+
+export const LANGUAGE_CHOICES = LANGUAGES.map(value => ({
+  value,
+  label: LANGUAGE_NAMES[value],
+}));

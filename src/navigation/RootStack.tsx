@@ -33,7 +33,7 @@ export function RootStack() {
       {renderPhotoRoutes(role)}
       {renderPrintingRoutes(role)}
       {renderCsvRoutes(role)}
-      {renderAccountRoutes(role)}
+      {renderAccountRoutes()}
     </Stack.Navigator>
   );
 }

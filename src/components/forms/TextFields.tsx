@@ -50,7 +50,13 @@ type TextFieldProps<Values extends FieldValues, Output> = FormFieldProps<
   Values,
   Output
 > &
-  Omit<InputBoxProps, 'ref' | 'value' | 'onChangeText' | 'onBlur' | 'hasError'>;
+  Omit<
+    InputBoxProps,
+    'ref' | 'value' | 'onChangeText' | 'onBlur' | 'hasError'
+  > & {
+    /** Turns the return key into Next, for moving the focus. */
+    onNext?(): void;
+  };
 
 export function TextField<Values extends FieldValues, Output>({
   control,
@@ -59,6 +65,7 @@ export function TextField<Values extends FieldValues, Output>({
   isOptional,
   hint,
   style,
+  onNext,
   ...inputProps
 }: TextFieldProps<Values, Output>) {
   const {field, fieldState} = useController({control, name});
@@ -80,6 +87,11 @@ export function TextField<Values extends FieldValues, Output>({
         onChangeText={field.onChange}
         onBlur={field.onBlur}
         hasError={fieldState.invalid}
+        {...(onNext && {
+          enterKeyHint: 'next',
+          submitBehavior: 'submit',
+          onSubmitEditing: onNext,
+        })}
         {...inputProps}
       />
     </Field>

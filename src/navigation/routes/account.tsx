@@ -1,5 +1,12 @@
-import type {Role} from '../../types/entities';
+import {AccountScreen} from '../../screens/account/AccountScreen';
+import {OutboxScreen} from '../../screens/outbox/OutboxScreen';
+import {Stack} from '../Stack';
 
-export function renderAccountRoutes(_role: Role) {
-  return null;
+export function renderAccountRoutes() {
+  return (
+    <>
+      <Stack.Screen name="Outbox" component={OutboxScreen} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+    </>
+  );
 }

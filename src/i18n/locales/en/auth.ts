@@ -1,1 +1,82 @@
-export const auth = {} as const;
+export const auth = {
+  signIn: {
+    tagline: 'Lots, weights and payments for your cardamom drying unit.',
+    setUpTitle: 'New facility',
+    setUpTagline: 'Start with your own phone number. You will be the owner.',
+    phone: 'Phone number',
+    phoneHint: 'We’ll send a 6-digit code by SMS.',
+    countryCode: 'Country code',
+    sendCode: 'Send code',
+    newOwnerQuestion: 'Run a drying unit and new here?',
+    setUpFacility: 'Set up a new facility',
+    memberQuestion: 'Already part of a facility?',
+    signIn: 'Sign in',
+  },
+  countries: {
+    IN: 'India',
+    BT: 'Bhutan',
+    GT: 'Guatemala',
+    ID: 'Indonesia',
+    NP: 'Nepal',
+    LK: 'Sri Lanka',
+    TZ: 'Tanzania',
+    other: 'Another country',
+    otherHint: 'Type the number with its + code',
+  },
+  server: {
+    title: 'Server address',
+    explanation: 'Ask the person who set up Elakka for your facility.',
+    field: 'Address',
+    placeholder: 'elakka.example.com',
+    unreachable:
+      'Can’t reach {{serverUrl}}. Check your internet and try again.',
+    change: 'Change server address',
+    saved: 'Server address saved',
+  },
+  code: {
+    title: 'Enter the code',
+    sentTo: 'We sent it by SMS to {{phone}}.',
+    field: '6-digit code',
+    resend: 'Send a new code',
+    resendCountdown: 'You can ask for a new code in {{secondCount}} s',
+    resent: 'A new code is on its way',
+  },
+  notInvited: {
+    message:
+      '{{phone}} is not linked to a facility yet. Give this number to the owner, then check again.',
+    checkAgain: 'Check again',
+    stillNotInvited: 'No invite for this number yet',
+  },
+  memberships: {
+    title: 'Choose a facility',
+    message: 'You can switch later from the menu.',
+  },
+  createFacility: {
+    title: 'Create Facility',
+    name: 'Facility name',
+    nameHint: 'Customers see it on slips and in messages.',
+    place: 'Place',
+    placePlaceholder: 'Town or village',
+    rate: 'Drying rate',
+    rateHint: 'Charged on the raw weight. You can change the rate later.',
+    currency: 'Currency',
+    currencyHint: 'It can’t change after the first charge or payment.',
+    ownerName: 'Your name',
+    ownerNameHint: 'Shown beside the work that you record.',
+    submit: 'Create facility',
+  },
+  firstSync: {
+    title: 'Getting {{facilityName}} ready',
+    message: 'This happens once. After it, Elakka works without internet.',
+    progress: 'Download progress',
+    offlineTitle: 'You’re offline',
+    offlineMessage:
+      'Connect to the internet once to get your records. The download continues by itself.',
+    failedTitle: 'The download stopped',
+  },
+  storageFailed: {
+    title: 'Elakka can’t open its records',
+    message:
+      'This phone’s storage may be full. Free some space and try again. Don’t uninstall Elakka: that would erase work that has not synced.',
+  },
+} as const;

@@ -1,4 +1,49 @@
 export const outbox = {
+  title: 'Sync',
+  syncNow: 'Sync now',
+  syncFinished: 'Sync finished',
+  retryAll: 'Retry these',
+  explanations: {
+    failed:
+      'The server did not accept the work listed first. Retry it, or discard it.',
+    offline:
+      'You can keep using Elakka. It syncs by itself when the internet is back.',
+    pending: 'Your work is saved on this phone and is being sent.',
+    synced: 'This phone has the latest records.',
+  },
+  sections: {
+    failed: 'Needs your attention',
+    pending: 'Waiting to sync',
+    more: 'And {{hiddenCount}} more',
+  },
+  changes: {
+    settingsEdited: 'Settings changed',
+    customerSaved: 'Customer details',
+    customerDeleted: 'Customer deleted',
+    customerAnonymised: 'Customer details erased',
+    lotCreated: 'New lot',
+    lotEdited: 'Lot edited',
+    lotDeleted: 'Lot deleted',
+    transition: 'Marked as {{stage}}',
+    weight: 'Weight logged',
+    rollback: 'Stepped back to {{stage}}',
+    payment: 'Payment',
+    paymentVoided: 'Payment voided',
+    paymentAccepted: 'Payment accepted',
+    paymentDismissed: 'Payment dismissed',
+    adjustment: 'Adjustment',
+    openingBalance: 'Opening balance',
+    photoAdded: 'Photo',
+    photoDeleted: 'Photo deleted',
+    messageResent: 'Resend message',
+  },
+  discard: {
+    title: 'Discard this change?',
+    message:
+      'It will be removed from this phone and never sent. This can’t be undone.',
+    keep: 'Keep it',
+    done: 'Change discarded',
+  },
   summary: {
     offline: 'Offline',
     delayed: 'Sync is delayed',

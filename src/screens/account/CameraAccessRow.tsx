@@ -1,0 +1,55 @@
+import {useQuery} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ConfirmationSheet, SettingsRow, useSheet} from '../../components';
+import {usePlatform} from '../../context/PlatformContext';
+
+/** Shows the camera permission, and explains how to allow it. */
+export function CameraAccessRow() {
+  const {t} = useTranslation(['account', 'common']);
+  const {camera, device} = usePlatform();
+  const sheet = useSheet();
+  const {data: status = 'undetermined', refetch} = useQuery({
+    queryKey: ['cameraPermissionStatus'],
+    queryFn: () => camera.getPermissionStatus(),
+  });
+
+  // The user may be returning from the system settings.
+  useEffect(
+    () => device.subscribeToForeground(() => refetch()),
+    [device, refetch],
+  );
+
+  async function changePermission() {
+    if (status === 'undetermined') {
+      await camera.requestPermission();
+      await refetch();
+    } else {
+      await device.openAppSettings();
+    }
+  }
+
+  return (
+    <>
+      <SettingsRow
+        icon="camera-outline"
+        title={t('camera.title')}
+        value={t(`camera.statuses.${status}`)}
+        onPress={sheet.open}
+      />
+      <ConfirmationSheet
+        {...sheet.props}
+        icon={status === 'denied' ? 'camera-off-outline' : 'camera-outline'}
+        title={t('camera.title')}
+        message={t(`camera.help.${status}`)}
+        cancelLabel={t('common:actions.close')}
+        confirmLabel={t(
+          status === 'undetermined'
+            ? 'camera.allow'
+            : 'common:actions.openPhoneSettings',
+        )}
+        onConfirm={() => sheet.closeAndRun(changePermission)}
+      />
+    </>
+  );
+}

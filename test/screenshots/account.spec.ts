@@ -1,0 +1,43 @@
+import {
+  openAccountScreen,
+  openOutboxScreen,
+} from '../e2e/support/accountActions';
+import {test} from '../e2e/support/fixtures';
+import {captureState} from './support/captureState';
+
+test.beforeEach(async ({device, facility}) => {
+  await facility.addLot();
+  await device.signIn(facility.owner);
+});
+
+test('drawer', async ({page, device}) => {
+  await device.openDrawer();
+  await captureState(page, 'drawer');
+});
+
+test('account', async ({page, device}) => {
+  await device.setSwitches({isCameraDenied: true});
+  await openAccountScreen(device);
+  await captureState(page, 'account');
+
+  const sheets = {
+    'account-language': /^Language English/,
+    'account-camera': /^Camera access/,
+    'account-switch-facility': /^Switch facility/,
+    'account-sign-out': /^Sign out/,
+  };
+  for (const [stateName, rowName] of Object.entries(sheets)) {
+    await page.getByRole('button', {name: rowName}).click();
+    await captureState(page, stateName);
+    await page.keyboard.press('Escape');
+    await page.getByRole('dialog').waitFor({state: 'detached'});
+  }
+});
+
+test('empty outbox', async ({page, device}) => {
+  await openOutboxScreen(device);
+  await captureState(page, 'outbox-synced');
+
+  await device.setAirplaneMode(true);
+  await captureState(page, 'outbox-offline');
+});
