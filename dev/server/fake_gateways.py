@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from enum import StrEnum, auto
-from threading import Condition, Event
+from threading import Condition
 
 from sqlmodel import Session
 
@@ -34,7 +34,6 @@ class FakeGateway:
 
     def __init__(self, recorded_messages: list[RecordedMessage]) -> None:
         self.call_count = 0
-        self.call_started = Event()
         self._recorded_messages = recorded_messages
         self._default_mode = GatewayMode.NORMAL
         self._mode_by_phone: dict[str, GatewayMode] = {}
@@ -57,7 +56,6 @@ class FakeGateway:
     def _record_message(self, phone: str, text: str) -> None:
         with self._mode_changed:
             self.call_count += 1
-            self.call_started.set()
             self._mode_changed.wait_for(
                 lambda: self.get_mode(phone) != GatewayMode.SLOW, SLOW_DELAY_SECONDS
             )

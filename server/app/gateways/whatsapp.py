@@ -19,6 +19,14 @@ class GraphErrorResponse(BaseModel):
     error: GraphError
 
 
+class AcceptedMessage(BaseModel):
+    id: str
+
+
+class SendResponse(BaseModel):
+    messages: tuple[AcceptedMessage]
+
+
 class MessageStatus(BaseModel):
     status: str
     # Absent for a message that another system sent from the same number.
@@ -96,3 +104,9 @@ class WhatsAppCloudGateway:
         response = send_request(self._client, request)
         if not response.is_success:
             raise classify_error(response)
+        try:
+            SendResponse.model_validate_json(response.content)
+        except ValidationError:
+            raise GatewayError(
+                f"WhatsApp answered HTTP {response.status_code} without a message id"
+            ) from None

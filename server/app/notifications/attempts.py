@@ -1,10 +1,12 @@
 """One call of a gateway, and the identifiers that its callbacks carry."""
 
 import hmac
+import re
 from dataclasses import dataclass
 
 from app.core.database import open_session
 from app.core.dependencies import AppContext
+from app.core.field_types import UUID_PATTERN
 from app.core.settings import Settings
 from app.gateways.kannel import REPORT_PLACEHOLDER
 from app.gateways.protocols import SmsMessage, WhatsAppMessage
@@ -37,8 +39,10 @@ def format_attempt_id(log_id: str, attempt_number: int) -> str:
     return f"{log_id}.{attempt_number}"
 
 
-def extract_log_id(attempt_id: str) -> str:
-    return attempt_id.partition(".")[0]
+def extract_log_id(attempt_id: str) -> str | None:
+    """Return None for callback data that another system chose."""
+    log_id = attempt_id.partition(".")[0]
+    return log_id if re.fullmatch(UUID_PATTERN, log_id) else None
 
 
 def sign_attempt_id(settings: Settings, attempt_id: str) -> str:

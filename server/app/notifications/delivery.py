@@ -60,10 +60,13 @@ def deliver_next_message(context: AppContext, channel: Channel) -> bool:
 def start_attempt(context: AppContext, locked: LockedLog) -> Attempt | None:
     """Count and return the row's next attempt, or fail the row if it must have none."""
     session, log = locked.session, locked.log
-    facility = session.get_one(Facility, log.facility_id)
     # Read for every attempt, so that a number that the customer no longer has gets nothing.
-    customer = session.get_one(Customer, log.customer_id)
-    lot = session.get_one(Lot, log.lot_id)
+    facility, lot, customer = session.exec(
+        select(Facility, Lot, Customer)
+        .join_from(Facility, Lot)
+        .join_from(Facility, Customer)
+        .where(Lot.id == log.lot_id, Customer.id == log.customer_id)
+    ).one()
     selector = ChannelSelector(session, facility, context.gateways)
 
     if customer.phone is None or log.text is None or is_cancelled(locked, customer):

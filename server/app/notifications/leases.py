@@ -1,5 +1,6 @@
 """Claims due log rows, so that any number of workers send each message once."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 
@@ -14,6 +15,19 @@ from app.notifications.logs import LockedLog, lock_log
 
 # Longer than a gateway call can take; see `app.gateways.http.REQUEST_TIMEOUT`.
 LEASE_DURATION = timedelta(seconds=90)
+MAX_CANDIDATE_COUNT = 20
+
+# Built once: an alias costs more than the query, which every poll runs.
+EarlierLog = aliased(NotificationLog)
+HAS_EARLIER_QUEUED_LOG = (
+    select(EarlierLog.id)
+    .where(
+        EarlierLog.lot_id == NotificationLog.lot_id,
+        EarlierLog.message_sequence < NotificationLog.message_sequence,
+        EarlierLog.status == NotificationStatus.QUEUED,
+    )
+    .exists()
+)
 
 
 @dataclass(frozen=True)
@@ -22,31 +36,34 @@ class Lease:
     log_id: str
 
 
-def claim_due_log(session: Session, channel: Channel) -> Lease | None:
-    """Lease the longest-due row of `channel` whose lot has no earlier message in the queue."""
-    now = get_current_time()
-    earlier_log = aliased(NotificationLog)
-    earlier_queued_logs = select(earlier_log.id).where(
-        earlier_log.lot_id == NotificationLog.lot_id,
-        earlier_log.message_sequence < NotificationLog.message_sequence,
-        earlier_log.status == NotificationStatus.QUEUED,
-    )
-    log = session.exec(
-        select(NotificationLog)
+def find_due_log_ids(session: Session, channel: Channel) -> Sequence[str]:
+    """Return the longest-due rows of `channel` whose lot has no earlier message in the queue."""
+    return session.exec(
+        select(NotificationLog.id)
         .where(
             NotificationLog.channel == channel,
-            col(NotificationLog.due_at) <= now,
-            ~earlier_queued_logs.exists(),
+            col(NotificationLog.due_at) <= get_current_time(),
+            ~HAS_EARLIER_QUEUED_LOG,
         )
         .order_by(col(NotificationLog.due_at))
-        .limit(1)
-        .with_for_update(skip_locked=True)
-    ).first()
-    if log is None:
-        return None
-    log.lease_id = generate_id()
-    log.due_at = now + LEASE_DURATION
-    return Lease(log.lease_id, log.id)
+        .limit(MAX_CANDIDATE_COUNT)
+    ).all()
+
+
+def claim_due_log(session: Session, channel: Channel) -> Lease | None:
+    # Two statements, because a locking read can see rows that its own subquery does not.
+    for log_id in find_due_log_ids(session, channel):
+        now = get_current_time()
+        log = session.exec(
+            select(NotificationLog)
+            .where(NotificationLog.id == log_id, col(NotificationLog.due_at) <= now)
+            .with_for_update(skip_locked=True)
+        ).first()
+        if log is not None:
+            log.lease_id = generate_id()
+            log.due_at = now + LEASE_DURATION
+            return Lease(log.lease_id, log.id)
+    return None
 
 
 def lock_leased_log(session: Session, lease: Lease) -> LockedLog | None:

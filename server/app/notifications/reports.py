@@ -5,12 +5,17 @@ from sqlmodel import Session
 from app.core.dependencies import AppContext
 from app.models.enums import NotificationError, NotificationStatus
 from app.notifications.attempts import extract_log_id, format_attempt_id
-from app.notifications.logs import lock_log
+from app.notifications.logs import LockedLog, lock_log
 from app.notifications.outcomes import record_confirmation, record_failed_attempt
 
 
+def lock_reported_log(session: Session, attempt_id: str) -> LockedLog | None:
+    log_id = extract_log_id(attempt_id)
+    return None if log_id is None else lock_log(session, log_id)
+
+
 def apply_success_report(session: Session, *, attempt_id: str) -> None:
-    locked = lock_log(session, extract_log_id(attempt_id))
+    locked = lock_reported_log(session, attempt_id)
     if locked is not None:
         record_confirmation(locked)
 
@@ -18,7 +23,7 @@ def apply_success_report(session: Session, *, attempt_id: str) -> None:
 def apply_failure_report(
     session: Session, context: AppContext, *, attempt_id: str, is_retryable: bool
 ) -> None:
-    locked = lock_log(session, extract_log_id(attempt_id))
+    locked = lock_reported_log(session, attempt_id)
     if locked is None:
         return
     log = locked.log

@@ -1,0 +1,23 @@
+import pytest
+
+from app.gateways.factory import create_gateways
+from app.notifications.channels import get_available_channels
+from app.notifications.settings import NotificationSettings
+
+
+def test_real_gateways_need_kannel():
+    with pytest.raises(ValueError, match="KANNEL_URL"):
+        create_gateways(NotificationSettings())
+
+
+def test_whatsapp_is_unavailable_without_its_settings():
+    settings = NotificationSettings(
+        kannel_url="http://127.0.0.1:13013", kannel_username="elakka", kannel_password="password"
+    )
+
+    assert get_available_channels(create_gateways(settings)) == ["push", "sms"]
+
+
+def test_incomplete_group_names_the_missing_settings():
+    with pytest.raises(ValueError, match="SMTP_SENDER, OPERATOR_EMAIL must be set with SMTP_HOST"):
+        NotificationSettings(smtp_host="127.0.0.1")
