@@ -1,3 +1,4 @@
+import calendar
 from dataclasses import dataclass, field
 from datetime import datetime, time, timedelta
 from random import Random
@@ -8,7 +9,7 @@ from app.models.enums import Role, SyncTable
 from app.models.facility import DEFAULT_TIME_ZONE
 
 TIME_ZONE = ZoneInfo(DEFAULT_TIME_ZONE)
-STAFF_SHIFT_START_HOUR = 13
+STAFF_WEEKDAYS = {calendar.WEDNESDAY, calendar.THURSDAY, calendar.FRIDAY, calendar.SATURDAY}
 RANDOM_SEED = 7
 
 
@@ -45,7 +46,7 @@ class History:
     ) -> str:
         """Plan an upsert by whoever is on duty at `at`. Return the row's id."""
         row_id = row_id or generate_id()
-        is_staff_shift = at.astimezone(TIME_ZONE).hour >= STAFF_SHIFT_START_HOUR
+        is_staff_shift = at.astimezone(TIME_ZONE).weekday() in STAFF_WEEKDAYS
         author_role = Role.STAFF if is_staff_shift and not needs_owner else Role.OWNER
         time_field = "updated_at" if table in (SyncTable.CUSTOMERS, SyncTable.LOTS) else "at"
         item: dict[str, object] = {
