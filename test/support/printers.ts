@@ -25,7 +25,7 @@ export const BLUETOOTH_PRINTER = {
 } satisfies PrinterSettings;
 
 /** Returns the printed lines with their padding collapsed: "Ratio 4.81". */
-export function getPrintedLines(printout: Printout): string[] {
+export function getPrintedLines(printout: Pick<Printout, 'text'>): string[] {
   return printout.text.split('\n').map(line => line.replace(/ +/g, ' ').trim());
 }
 
