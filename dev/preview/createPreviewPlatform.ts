@@ -12,7 +12,7 @@ import {FakeTcpClient} from '../../test/fakes/printer/FakeTcpClient';
 import {CameraView} from './fakes/CameraView';
 import {browserTransport} from './fakes/browserTransport';
 import {createCardamomPhoto} from './fakes/cardamomPicture';
-import {createPhotoFiles} from './fakes/photoFiles';
+import {PersistentPhotoFiles} from './fakes/PersistentPhotoFiles';
 import {pickTextFile} from './fakes/pickTextFile';
 import {sqliteDriver} from './fakes/sqliteDriver';
 import {createStorage} from './fakes/storage';
@@ -43,7 +43,7 @@ function createFakes() {
       appVersion: version,
     }),
     externalApps: Object.assign(new FakeExternalApps(), {pickTextFile}),
-    photoFiles: createPhotoFiles(network),
+    photoFiles: new PersistentPhotoFiles(network),
     camera: Object.assign(new FakePermission(), {CameraView}),
     gallery: {pickPhotos: async () => [await createCardamomPhoto()]},
     notifications: new FakeNotifications(),
@@ -57,6 +57,7 @@ function createFakes() {
 function applySwitches(platform: PreviewPlatform): void {
   const switches = switchStore.getState();
   platform.network.setConnected(!switches.isAirplaneModeOn);
+  platform.photoFiles.isDiskFull = switches.isDiskFull;
   platform.camera.permissionStatus = switches.isCameraDenied
     ? 'denied'
     : 'granted';
@@ -67,8 +68,9 @@ function applySwitches(platform: PreviewPlatform): void {
   platform.printer.mode = switches.printerMode;
 }
 
-export function createPreviewPlatform(): PreviewPlatform {
+export async function createPreviewPlatform(): Promise<PreviewPlatform> {
   const platform = createFakes();
+  await platform.photoFiles.loadFiles();
   applySwitches(platform);
   switchStore.subscribe(() => applySwitches(platform));
   document.addEventListener('visibilitychange', () =>

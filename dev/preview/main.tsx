@@ -18,8 +18,8 @@ function showDeviceFrame(): void {
   document.getElementById('app')!.append(frame);
 }
 
-function startApp(): void {
-  const platform = createPreviewPlatform();
+async function startApp(): Promise<void> {
+  const platform = await createPreviewPlatform();
   const controls = createPreviewControls(platform);
   createRoot(document.getElementById('app')!).render(
     <App platform={platform} />,
@@ -39,5 +39,5 @@ wideWindowQuery.addEventListener('change', () => window.location.reload());
 if (wideWindowQuery.matches) {
   showDeviceFrame();
 } else {
-  startApp();
+  await startApp();
 }

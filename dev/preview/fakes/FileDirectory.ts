@@ -25,11 +25,11 @@ export class FileDirectory {
   }
 
   /** Replaces the content of `fileName` atomically. */
-  async writeFile(fileName: string, content: Blob): Promise<void> {
+  async writeFile(fileName: string, bytes: Uint8Array): Promise<void> {
     const directory = await this.handle;
     const file = await directory.getFileHandle(fileName, {create: true});
     const stream = await file.createWritable();
-    await stream.write(content);
+    await stream.write(new Uint8Array(bytes));
     await stream.close();
   }
 

@@ -66,10 +66,9 @@ export function drawCardamom(canvas: HTMLCanvasElement): void {
   }
 }
 
-/** Returns the URI of a new temporary JPEG. */
+/** Returns a new JPEG as a `data:` URI. */
 export async function createCardamomPhoto(): Promise<string> {
   const canvas = document.createElement('canvas');
   drawCardamom(canvas);
-  const response = await fetch(canvas.toDataURL('image/jpeg', JPEG_QUALITY));
-  return URL.createObjectURL(await response.blob());
+  return canvas.toDataURL('image/jpeg', JPEG_QUALITY);
 }

@@ -26,8 +26,7 @@ function createConnection(
 
   async function saveCommittedChanges(): Promise<void> {
     if (hasUnsavedChanges && !database.isInTransaction) {
-      const bytes = new Uint8Array(memoryDatabase.export());
-      await directory.writeFile(fileName, new Blob([bytes]));
+      await directory.writeFile(fileName, memoryDatabase.export());
       hasUnsavedChanges = false;
     }
   }
