@@ -39,7 +39,7 @@ export type OutboxItem<Table extends OutboxTable = OutboxTable> =
   Mutation<Table> & {
     id: string;
     sequence: number;
-    /** Items that affect the same rows share it: the lot's id for lot work, otherwise `rowId`. */
+    /** Items that affect the same rows share it, and are rebased together. */
     aggregateId: string;
     status: OutboxItemStatus;
     attempts: number;

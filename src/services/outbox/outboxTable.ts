@@ -24,7 +24,12 @@ export interface OutboxCounts {
   failedCount: number;
 }
 
-export function getAggregateId({table, rowId, lotId}: Mutation): string {
+/** Returns the lot's id for lot work, the reversed entry's id for a void, otherwise `rowId`. */
+export function getAggregateId(mutation: Mutation): string {
+  if (mutation.table === 'ledgerEntries') {
+    return mutation.payload.reversedEntryId ?? mutation.rowId;
+  }
+  const {table, rowId, lotId} = mutation;
   return lotId !== null && LOT_WORK_TABLES.includes(table) ? lotId : rowId;
 }
 

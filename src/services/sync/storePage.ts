@@ -77,6 +77,7 @@ function collectAggregateIds({
       ...changes.ledgerEntries,
       ...changes.notificationLogs,
     ].map(row => row.lotId),
+    ...changes.ledgerEntries.map(row => row.reversedEntryId),
   ]);
 }
 

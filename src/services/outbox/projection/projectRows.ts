@@ -84,7 +84,11 @@ async function projectLedgerEntries(
       entry =>
         !knownRows.has(entry.id) && !reversedIds.has(entry.reversedEntryId),
     )
-    .map(entity => ({aggregateId: entity.id, table: 'ledgerEntries', entity}));
+    .map(entity => ({
+      aggregateId: entity.reversedEntryId ?? entity.id,
+      table: 'ledgerEntries',
+      entity,
+    }));
 }
 
 async function projectPaymentReviews(
