@@ -10,9 +10,9 @@ import {FakeBluetoothClient} from '../../test/fakes/printer/FakeBluetoothClient'
 import {FakePrinter} from '../../test/fakes/printer/FakePrinter';
 import {FakeTcpClient} from '../../test/fakes/printer/FakeTcpClient';
 import {CameraView} from './fakes/CameraView';
+import {PersistentPhotoFiles} from './fakes/PersistentPhotoFiles';
 import {browserTransport} from './fakes/browserTransport';
 import {createCardamomPhoto} from './fakes/cardamomPicture';
-import {PersistentPhotoFiles} from './fakes/PersistentPhotoFiles';
 import {pickTextFile} from './fakes/pickTextFile';
 import {sqliteDriver} from './fakes/sqliteDriver';
 import {createStorage} from './fakes/storage';

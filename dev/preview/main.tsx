@@ -6,7 +6,9 @@ import {createPreviewControls} from './controls';
 import {createPreviewPlatform} from './createPreviewPlatform';
 import {loadFonts} from './fonts';
 import {DevPanel} from './panel/DevPanel';
+import {acquireStorageLock} from './storageLock';
 
+const appContainer = document.getElementById('app')!;
 const wideWindowQuery = window.matchMedia('(min-width: 860px)');
 
 /** Loads this page again in a frame, because modals and `Dimensions` use the whole window. */
@@ -15,15 +17,14 @@ function showDeviceFrame(): void {
   frame.title = 'Elakka';
   frame.src = window.location.href;
   document.body.className = 'wide-layout';
-  document.getElementById('app')!.append(frame);
+  appContainer.append(frame);
 }
 
 async function startApp(): Promise<void> {
+  await acquireStorageLock(appContainer);
   const platform = await createPreviewPlatform();
   const controls = createPreviewControls(platform);
-  createRoot(document.getElementById('app')!).render(
-    <App platform={platform} />,
-  );
+  createRoot(appContainer).render(<App platform={platform} />);
 
   const outerWindow = window.frameElement ? window.parent : window;
   const panelContainer = outerWindow.document.createElement('div');

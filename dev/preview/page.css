@@ -45,6 +45,7 @@ body [class*='css-'] {
   width: 390px;
   border: 0;
   border-radius: 20px;
+  background: #fff;
   box-shadow:
     0 0 0 8px #1b1e23,
     0 16px 48px #0006;

@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import type {Switches} from '../../../dev/preview/switches';
+import {runWithPhoneLock} from './phoneLock';
 
 // Chromium logs this for every 4xx and 5xx response, including those that the app handles.
 const HTTP_STATUS_MESSAGE =
@@ -38,7 +39,9 @@ export class Device {
     if (!phone) {
       throw new Error('Cannot sign in a user without a phone');
     }
-    await this.page.evaluate(value => window.preview.signIn(value), phone);
+    await runWithPhoneLock(phone, () =>
+      this.page.evaluate(value => window.preview.signIn(value), phone),
+    );
     await this.runSync();
   }
 
