@@ -46,23 +46,18 @@ export class PrintQueue {
     const monitor = new StatusMonitor();
     const connection = await this.openConnection(endpoint, monitor.handlers);
     try {
-      const supportsStatus = await this.checkStatus(
-        connection,
-        monitor,
-        statusMs,
-      );
+      await this.writeChunks(connection, REQUEST_PAPER_STATUS);
+      let supportsStatus = await monitor.verifyStatus(statusMs);
       await this.writeChunks(connection, bytes);
-      const isConfirmed = await this.checkStatus(
-        connection,
-        monitor,
+      // A late reply to the first request must not be taken for the reply to the second.
+      supportsStatus ||= await monitor.verifyStatus(statusMs);
+      // This write also detects a reset TCP connection, which raises no event on Android.
+      await this.writeChunks(connection, REQUEST_PAPER_STATUS);
+      const isConfirmed = await monitor.verifyStatus(
         supportsStatus ? completionMs : statusMs,
       );
       if (supportsStatus && !isConfirmed) {
         throw new PrintError('unreachable');
-      }
-      if (!isConfirmed) {
-        // On Android a reset TCP connection raises no event; only a write detects it.
-        await this.writeChunks(connection, REQUEST_PAPER_STATUS);
       }
     } finally {
       await connection.close();
@@ -88,22 +83,5 @@ export class PrintQueue {
         this.timeouts.writeMs,
       );
     }
-  }
-
-  /** Throws if the printer is out of paper or disconnected. Returns whether it replied. */
-  private async checkStatus(
-    connection: PrinterConnection,
-    monitor: StatusMonitor,
-    timeoutMs: number,
-  ): Promise<boolean> {
-    await this.writeChunks(connection, REQUEST_PAPER_STATUS);
-    const status = await monitor.readStatus(timeoutMs);
-    if (status === 'paperAbsent') {
-      throw new PrintError('outOfPaper');
-    }
-    if (status === 'disconnected') {
-      throw new PrintError('unreachable');
-    }
-    return status === 'paperPresent';
   }
 }

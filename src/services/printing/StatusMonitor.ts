@@ -1,8 +1,7 @@
 import {Emitter} from '../../utils/Emitter';
+import {PrintError} from './PrintError';
 import {decodePaperStatus, type PaperStatus} from './escPosCommands';
 import type {ConnectionHandlers} from './printerConnection';
-
-export type PrinterStatus = PaperStatus | 'disconnected' | 'unknown';
 
 /** Collects what a printer reports during one connection. */
 export class StatusMonitor {
@@ -24,14 +23,23 @@ export class StatusMonitor {
     },
   };
 
-  /** Consumes the latest status reply, waiting up to `timeoutMs` for one. */
-  async readStatus(timeoutMs: number): Promise<PrinterStatus> {
+  /**
+   * Consumes a status reply, waiting up to `timeoutMs`, and returns whether there was one.
+   * Throws a `PrintError` if the printer is out of paper or has disconnected without replying.
+   */
+  async verifyStatus(timeoutMs: number): Promise<boolean> {
     if (!this.unreadStatus && !this.isDisconnected) {
       await this.waitForChange(timeoutMs);
     }
     const status = this.unreadStatus;
     this.unreadStatus = null;
-    return status ?? (this.isDisconnected ? 'disconnected' : 'unknown');
+    if (status === 'paperAbsent') {
+      throw new PrintError('outOfPaper');
+    }
+    if (status === null && this.isDisconnected) {
+      throw new PrintError('unreachable');
+    }
+    return status !== null;
   }
 
   private waitForChange(timeoutMs: number): Promise<void> {

@@ -19,6 +19,8 @@ import {layOutRow, wrapText} from './textLayout';
 // are padded to the column count, so that a 48-column model prints equal margins.
 const COLUMN_COUNTS: Record<PaperWidthMm, number> = {58: 32, 80: 42};
 
+const DETAIL_INDENT = '  ';
+
 /** 43 mm with the quiet zone. 58 mm paper has 384 dots. */
 const MAX_QR_CODE_DOT_COUNT = 344;
 
@@ -48,17 +50,16 @@ function padLines(lines: string[], columnCount: number): string[] {
 }
 
 function encodeRow(
-  leftText: string,
-  rightText: string,
-  style: TextStyle,
+  {label, value, style}: {label: string; value: string; style: TextStyle},
+  indent: string,
   widthMm: PaperWidthMm,
 ): number[] {
   const columnCount = getColumnCount(widthMm, style);
   const lines = layOutRow(
-    toPrintableText(leftText),
-    toPrintableText(rightText),
-    columnCount,
-  );
+    toPrintableText(label),
+    toPrintableText(value),
+    columnCount - indent.length,
+  ).map(line => indent + line);
   return encodeLines(padLines(lines, columnCount), style);
 }
 
@@ -73,9 +74,13 @@ function encodeBlock(block: Block, widthMm: PaperWidthMm): number[] {
       );
     }
     case 'row':
-      return encodeRow(block.label, block.value, block.style, widthMm);
+      return encodeRow(block, '', widthMm);
     case 'detail':
-      return encodeRow(block.leftText, block.rightText, 'normal', widthMm);
+      return encodeRow(
+        {label: block.leftText, value: block.rightText, style: 'normal'},
+        DETAIL_INDENT,
+        widthMm,
+      );
     case 'divider':
       return encodeLines(['-'.repeat(COLUMN_COUNTS[widthMm])], 'normal');
     case 'qrCode':

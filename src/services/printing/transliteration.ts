@@ -14,7 +14,7 @@ const CONSONANTS = parseTable(
   'ങ്ക:nk ങ്ങ:ng ച്ച:ch ഞ്ച:nch ഞ്ജ:nj ഞ്ഞ:nj ണ്ട:nd ത്ത:th ന്റ:nt ൻ്റ:nt മ്പ:mb റ്റ:tt',
   'க:g ங:ng ச:s ஜ:j ஞ:gn ட:d ண:n த:th ந:n ன:n ப:p ம:m ய:y ர:r ற:r ல:l',
   'ள:l ழ:zh வ:v ஶ:s ஷ:sh ஸ:s ஹ:h',
-  'க்க:kk ங்க:ng ச்ச:ch ஞ்ச:nj ட்ச:tch ட்ட:tt த்த:th ம்ப:mb ற்ற:tr ன்ற:ndr ஃப:f',
+  'க்க:kk ங்க:ng ச்ச:ch ஞ்ச:nj ட்ச:tch ட்ட:tt த்த:th ம்ப:mb ற்ற:tr ன்ற:ndr ஸ்ட:st ஃப:f',
 );
 
 /** These Tamil stops are voiceless at the start of a word and before a virama. */

@@ -34,6 +34,7 @@ export class FakePrinter {
   mode: FakePrinterMode = 'ready';
   /** Many low-cost printers ignore status requests. */
   answersStatusRequests = true;
+  statusDelayMs = 0;
   slowDelayMs = 400;
   /** One printout for each connection that printed something, oldest first. */
   readonly printouts = new Store<Printout[]>([]);
@@ -116,9 +117,10 @@ export class FakePrinter {
   private sendStatus(peer: FakePrinterPeer): void {
     if (this.answersStatusRequests) {
       const hasPaper = this.mode !== 'outOfPaper';
-      peer.onData(
-        Uint8Array.of(hasPaper ? STATUS_PAPER_PRESENT : STATUS_PAPER_ABSENT),
+      const reply = Uint8Array.of(
+        hasPaper ? STATUS_PAPER_PRESENT : STATUS_PAPER_ABSENT,
       );
+      setTimeout(() => peer.onData(reply), this.statusDelayMs);
     }
   }
 

@@ -77,6 +77,24 @@ describe.each([WIFI_PRINTER, BLUETOOTH_PRINTER])(
       expect(await runJob(endpoint)).toBe(expectedFailure);
     });
 
+    it('detects a mid-job paper-out when status replies are late', async () => {
+      printer.mode = 'runsOutOfPaperMidJob';
+      printer.statusDelayMs = DEFAULT_PRINT_TIMEOUTS.statusMs + 100;
+
+      expect(await runJob(endpoint)).toBe('outOfPaper');
+    });
+
+    it('fails when the printer replies before the job but not after it', async () => {
+      printer.statusDelayMs = 100;
+      const outcome = startJob(endpoint);
+      await jest.advanceTimersByTimeAsync(50);
+
+      printer.answersStatusRequests = false;
+      await jest.runAllTimersAsync();
+
+      expect(await outcome).toBe('unreachable');
+    });
+
     it('times out when the printer stalls mid-job', async () => {
       printer.mode = 'slow';
       const outcome = startJob(endpoint);
