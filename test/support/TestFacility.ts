@@ -152,7 +152,7 @@ export class TestFacility {
   ) {
     // The server returns a row only if it chose some of its values, such as a lot's code.
     const row = await this.pushItem({table, rowId, op: 'upsert', payload});
-    return {...payload, ...row, id: rowId} as PushPayload<Table> & RowReference;
+    return {...payload, ...(row as object | null), id: rowId};
   }
 
   async deleteRow(table: PushTable, rowId: string): Promise<void> {
