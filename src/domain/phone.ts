@@ -4,6 +4,12 @@ import {normalizeNumericText} from './text';
 
 export const DEFAULT_COUNTRY: CountryCode = 'IN';
 const E164_PATTERN = /^\+[1-9]\d{6,14}$/;
+const PHONE_FRAGMENT = /^[+( ]*\d[\d ()-]*$/;
+
+/** Tells whether `text` can be a phone number or a part of one. */
+export function isPhoneFragment(text: string): boolean {
+  return PHONE_FRAGMENT.test(normalizeNumericText(text));
+}
 
 /** Parses a phone number into E.164. `country` applies when `text` has no calling code. */
 export function parsePhone(

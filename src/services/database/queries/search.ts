@@ -1,11 +1,11 @@
 // Conditions that match what a user types into a search field. No character is a wildcard.
 import {MAX_SHORT_TEXT_LENGTH} from '../../../domain/limits';
+import {isPhoneFragment} from '../../../domain/phone';
 import {normalizeNumericText, normalizeText} from '../../../domain/text';
 import {createCondition, type SqlCondition} from './conditions';
 
 // Captures the number and the device suffix of "L-0142-B", "l142" or "142 b".
 const LOT_CODE_FRAGMENT = /^(?:L[- ]*)?(?:(\d+)[- ]*([A-Z]*))?$/;
-const PHONE_FRAGMENT = /^[+( ]*\d[\d ()-]*$/;
 const TRUNK_PREFIX = /^0(?=[1-9]\d{3})/;
 
 function createGlobTerm(character: string): string {
@@ -29,11 +29,12 @@ export function createNameCondition(searchText: string): SqlCondition {
 
 /** Null when `searchText` cannot be part of a phone number. */
 export function createPhoneCondition(searchText: string): SqlCondition | null {
-  const fragment = normalizeNumericText(searchText);
-  if (!PHONE_FRAGMENT.test(fragment)) {
+  if (!isPhoneFragment(searchText)) {
     return null;
   }
-  const digits = fragment.replace(/\D/g, '').replace(TRUNK_PREFIX, '');
+  const digits = normalizeNumericText(searchText)
+    .replace(/\D/g, '')
+    .replace(TRUNK_PREFIX, '');
   return createCondition('instr(customers.phone, ?)', digits);
 }
 
