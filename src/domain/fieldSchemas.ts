@@ -115,6 +115,12 @@ export const paymentAmountField = createField(parseAmount).refine(
   amountMinor => amountMinor > 0,
   'amountNotPositive' satisfies InputError,
 );
+export const optionalPaymentAmountField = createOptionalField(
+  parseAmount,
+).refine(
+  amountMinor => amountMinor === null || amountMinor > 0,
+  'amountNotPositive' satisfies InputError,
+);
 /** Negative when a minus sign was typed or pasted. */
 export const adjustmentAmountField = createField(parseAmount).refine(
   amountMinor => amountMinor !== 0,

@@ -1,4 +1,4 @@
-import type {Grams, Stage} from '../types/entities';
+import type {Grams, Lot, Stage} from '../types/entities';
 import {divideHalfUp} from './decimal';
 import {calculateRatio} from './lotRules';
 import {DRY_STAGES} from './stages';
@@ -58,4 +58,15 @@ export function calculateAverageRatio(
   return totalDryGrams > 0
     ? calculateRatio(totalRawGrams, totalDryGrams)
     : null;
+}
+
+/** A lot without a dry weight adds nothing to `dryGrams`. */
+export function sumWeights(lots: Pick<Lot, 'rawGrams' | 'dryGrams'>[]): {
+  rawGrams: Grams;
+  dryGrams: Grams;
+} {
+  return {
+    rawGrams: lots.reduce((sum, lot) => sum + lot.rawGrams, 0),
+    dryGrams: lots.reduce((sum, lot) => sum + (lot.dryGrams ?? 0), 0),
+  };
 }

@@ -69,7 +69,7 @@ export function DrawerMenu({activeRouteName, onSelect}: DrawerMenuProps) {
   const {facility, member} = useFacilityProfile();
   const {tone, icon, title, lastSyncText} = useSyncSummary();
   const {data: countsByStage = {}} = useLocalQuery(
-    ['drawerLotCounts'],
+    ['activeLotCounts'],
     countActiveLots,
   );
   const activeLotCount = Object.values(countsByStage).reduce(

@@ -1,1 +1,30 @@
-export const batch = {} as const;
+export const batch = {
+  title: 'Update several lots',
+  selectedCount: '{{selectedCount}} selected',
+  selectAll: 'Select all',
+  selectPrompt: 'Select the lots to move',
+  emptyMessage: 'Choose another stage above.',
+  enterWeights_one: 'Enter {{count}} dry weight',
+  enterWeights_other: 'Enter {{count}} dry weights',
+  markAs_one: 'Mark {{count}} lot as {{stage}}',
+  markAs_other: 'Mark {{count}} lots as {{stage}}',
+  advance_one: 'Advance {{count}} lot',
+  advance_other: 'Advance {{count}} lots',
+  saved_one: '{{count}} lot marked as {{stage}}',
+  saved_other: '{{count}} lots marked as {{stage}}',
+  totalRaw: 'Total raw',
+  totalDry: 'Total dry',
+  totalCharge: 'Total charge',
+  messagesHint: 'Customers who get messages will be told.',
+  weights: {
+    title: 'Dry weights',
+    inputLabel: 'Dry weight of {{code}}',
+    enteredCount: '{{enteredCount}} of {{totalCount}} entered',
+    skipped_one: '{{count}} lot was changed on another phone and is left out.',
+    skipped_other:
+      '{{count}} lots were changed on another phone and are left out.',
+    warningTitle_one: '{{count}} weight looks unusual',
+    warningTitle_other: '{{count}} weights look unusual',
+    warningMessage: 'Check {{codes}} on the scale.',
+  },
+} as const;

@@ -1,1 +1,34 @@
-export const messages = {} as const;
+export const messages = {
+  title: 'Messages',
+  empty: 'No messages have been sent about this lot.',
+  preview: {
+    push: '{{name}} will get an app alert.',
+    whatsapp: '{{name}} will get a WhatsApp message.',
+    sms: '{{name}} will get an SMS.',
+    none: '{{name}} will not get a message.',
+  },
+  statuses: {
+    queued: 'Queued {{time}}',
+    sent: 'Sent {{time}}',
+    cancelled: 'Cancelled {{time}}',
+  },
+  awaitingSync: 'Will be sent after this phone syncs',
+  retrying: 'Trying again · {{attemptCount}} tries so far',
+  sentAfter: 'Took {{attemptCount}} tries',
+  failed: 'Failed',
+  failedAfter_one: 'Failed after {{count}} try',
+  failedAfter_other: 'Failed after {{count}} tries',
+  notDelivered: 'Not delivered',
+  causes: {
+    gateway_refused: 'The message service did not accept the message.',
+    undeliverable: 'The message did not reach the customer’s phone.',
+    not_acknowledged: 'The customer’s app did not show the alert.',
+    daily_limit_reached: 'The daily limit of messages was reached.',
+    no_usable_channel: 'No way of messaging this customer is switched on.',
+    cancelled: 'It was no longer needed.',
+  },
+  resend: 'Resend',
+  resendQueued: 'The message will be sent again',
+  sendFromDevice: 'Send from this phone',
+  appUnavailable: '{{channel}} could not be opened on this phone.',
+} as const;

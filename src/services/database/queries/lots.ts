@@ -104,6 +104,13 @@ export async function listLotsByIds(
     .sort((left, right) => left.createdAt - right.createdAt);
 }
 
+export async function hasAnyLot(reader: SqlReader): Promise<boolean> {
+  const rows = await reader.selectRows(
+    'SELECT 1 FROM lots WHERE deleted = 0 LIMIT 1',
+  );
+  return rows.length > 0;
+}
+
 /** Counts only `ACTIVE_STAGES`, because the other stages grow without bound. */
 export function countActiveLots(
   reader: SqlReader,

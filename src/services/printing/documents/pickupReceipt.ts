@@ -3,6 +3,7 @@ import {
   formatRatio,
   formatWeight,
 } from '../../../domain/numberFormatting';
+import {sumWeights} from '../../../domain/weights';
 import type {
   Customer,
   HeldPayment,
@@ -64,7 +65,7 @@ export function buildPickupReceipt(
   {customer, lots, payment, balanceMinor}: PickupReceiptData,
 ): PrintDocument {
   const {t} = context;
-  const totalDryGrams = lots.reduce((sum, lot) => sum + (lot.dryGrams ?? 0), 0);
+  const totalDryGrams = sumWeights(lots).dryGrams;
   const isPaymentHeld = payment !== null && 'status' in payment;
   // The customer has handed over a held payment too, so the receipt must not ask for it again.
   const amountDueMinor =

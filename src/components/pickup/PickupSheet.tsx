@@ -1,0 +1,69 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useToast} from '../../context/ToastContext';
+import {useCustomerDetail} from '../../hooks/useCustomerDetail';
+import {useFormatters} from '../../hooks/useFormatters';
+import {usePrinting} from '../../hooks/usePrinting';
+import type {OverlayProps} from '../overlays/SlidingModal';
+import {useOpenCount} from '../overlays/useOpenCount';
+import {useSheet} from '../overlays/useSheet';
+import {PickupFormSheet, type SavedPickup} from './PickupFormSheet';
+import {ReceiptSheet} from './ReceiptSheet';
+
+interface PickupSheetProps extends OverlayProps {
+  customerId: string;
+  /** The only lot that starts checked. Without it, every ready lot does. */
+  lotId?: string;
+}
+
+/** The whole pickup flow. Keep it mounted after `onClose`, because it then offers the receipt. */
+export function PickupSheet({
+  customerId,
+  lotId,
+  ...overlayProps
+}: PickupSheetProps) {
+  const {t} = useTranslation('pickup');
+  const {formatKilograms} = useFormatters();
+  const {printPickupReceipt} = usePrinting();
+  const showToast = useToast();
+  const customerDetail = useCustomerDetail(customerId).data;
+  const openCount = useOpenCount(overlayProps.isOpen);
+  const receiptSheet = useSheet();
+  const [savedPickup, setSavedPickup] = useState<SavedPickup | null>(null);
+
+  function offerReceipt(pickup: SavedPickup) {
+    overlayProps.onClose();
+    if (pickup.payment) {
+      setSavedPickup(pickup);
+      receiptSheet.open();
+    } else {
+      showToast(t('saved', {weight: formatKilograms(pickup.dryGrams)}), {
+        action: {
+          label: t('receipt.print'),
+          onPress: () => printPickupReceipt(pickup.reference),
+        },
+      });
+    }
+  }
+
+  return (
+    <>
+      {customerDetail && (
+        <PickupFormSheet
+          key={openCount}
+          {...overlayProps}
+          customerDetail={customerDetail}
+          lotId={lotId}
+          onSaved={offerReceipt}
+        />
+      )}
+      {savedPickup?.payment && (
+        <ReceiptSheet
+          {...receiptSheet.props}
+          {...savedPickup}
+          payment={savedPickup.payment}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {Button, FormSheet, Notice, TextField} from '../../../components';
+import {StageChange} from '../../../components/lots/Consequence';
+import {usePlatform} from '../../../context/PlatformContext';
+import {useToast} from '../../../context/ToastContext';
+import {reasonField} from '../../../domain/fieldSchemas';
+import {deriveLotState, type RollbackPlan} from '../../../domain/lotRules';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useWriteMutation} from '../../../hooks/useWriteMutation';
+import {rollBackLot} from '../../../services/repositories/stageEventRepository';
+import {generateId} from '../../../utils/generateId';
+import type {LotSheetProps} from './LotSheetProps';
+import {useLotSubtitle} from './useLotSubtitle';
+
+const rollbackSchema = z.object({reason: reasonField});
+
+export function RollbackSheet({
+  detail: {lot, events},
+  plan,
+  ...overlayProps
+}: LotSheetProps & {plan: RollbackPlan}) {
+  const {t} = useTranslation(['lots', 'common']);
+  const {device} = usePlatform();
+  const {formatAmount} = useFormatters();
+  const subtitle = useLotSubtitle(lot);
+  const showToast = useToast();
+  const [eventId] = useState(generateId);
+  const stageName = t(`common:stages.${plan.stage}`);
+  const remainingEvents = events.filter(
+    event => !plan.undoneEventIds.includes(event.id),
+  );
+  const chargeChangeMinor =
+    deriveLotState(lot.rawGrams, remainingEvents).chargeMinor - lot.chargeMinor;
+
+  const {control, handleSubmit, formState} = useForm({
+    resolver: zodResolver(rollbackSchema),
+    defaultValues: {reason: ''},
+  });
+  const save = useWriteMutation(rollBackLot, {
+    onSuccess() {
+      device.triggerHapticFeedback();
+      overlayProps.onClose();
+      showToast(t('rollback.saved', {code: lot.code, stage: stageName}));
+    },
+  });
+  const submitForm = handleSubmit(({reason}) =>
+    save.mutate({eventId, lotId: lot.id, fromStage: lot.stage, reason}),
+  );
+
+  return (
+    <FormSheet
+      {...overlayProps}
+      title={t(
+        lot.stage === 'cancelled' ? 'rollback.restoreTitle' : 'rollback.title',
+      )}
+      subtitle={subtitle}
+      isDirty={formState.isDirty}
+      error={save.error}
+      actions={
+        <Button
+          label={t('rollback.confirm', {stage: stageName})}
+          isBusy={save.isPending}
+          onPress={submitForm}
+        />
+      }>
+      <StageChange fromStage={lot.stage} toStage={plan.stage} />
+      <TextField
+        control={control}
+        name="reason"
+        label={t('rollback.reason')}
+        hint={t('rollback.reasonHint')}
+        autoFocus
+      />
+      {chargeChangeMinor !== 0 && (
+        <Notice
+          tone="warning"
+          message={t(
+            chargeChangeMinor < 0
+              ? 'rollback.chargeReversed'
+              : 'rollback.chargeRestored',
+            {
+              amount: formatAmount(Math.abs(chargeChangeMinor)),
+            },
+          )}
+        />
+      )}
+    </FormSheet>
+  );
+}
