@@ -34,9 +34,10 @@ RowT = TypeVar("RowT", bound=FacilityScopedModel)
 class RowIndex(Generic[RowT]):
     """One table's prefetched rows by id. It never returns another facility's row."""
 
-    def __init__(self, facility_id: str, rows: Sequence[RowT]) -> None:
+    def __init__(self, facility_id: str, row_ids: set[str | None], rows: Sequence[RowT]) -> None:
         self.rows_by_id = {row.id: row for row in rows if row.facility_id == facility_id}
         self.foreign_ids = {row.id for row in rows if row.facility_id != facility_id}
+        self.missing_ids = row_ids - {row.id for row in rows}
 
     def get_row(self, row_id: str) -> RowT:
         return self.rows_by_id[row_id]
@@ -133,16 +134,16 @@ class PrefetchedRows:
         self.used_lot_codes = self.load_used_lot_codes(references.lot_codes)
         self.purged_ids = self.load_existing_values(
             Tombstone.row_id,
-            references.lot_ids.difference(self.lots.rows_by_id)
-            | references.customer_ids.difference(self.customers.rows_by_id)
-            | references.photo_ids.difference(self.photos.rows_by_id)
-            | references.resent_event_ids.difference(self.events.rows_by_id),
+            self.lots.missing_ids
+            | self.customers.missing_ids
+            | self.photos.missing_ids
+            | (self.events.missing_ids & references.resent_event_ids),
             col(Tombstone.facility_id) == facility_id,
             col(Tombstone.is_purged).is_(True),
         )
 
     def load_index(self, model: type[RowT], row_ids: set[str | None]) -> RowIndex[RowT]:
-        return RowIndex(self.facility_id, self.select_matching(model, model.id, row_ids))
+        return RowIndex(self.facility_id, row_ids, self.select_matching(model, model.id, row_ids))
 
     def load_children(
         self, model: type[RowT], foreign_key: str, parent_ids: Collection[str | None]

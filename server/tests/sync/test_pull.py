@@ -1,5 +1,4 @@
 import pytest
-from sqlalchemy import event
 from sqlmodel import select
 
 from app.models.account import AuthSession
@@ -19,17 +18,6 @@ PAGE_SIZE = 10
 @pytest.fixture
 def small_pages(monkeypatch):
     monkeypatch.setattr(pull, "PAGE_SIZE", PAGE_SIZE)
-
-
-@pytest.fixture
-def executed_statements(context):
-    statements = []
-
-    @event.listens_for(context.engine, "before_cursor_execute", named=True)
-    def record_statement(statement, **_):
-        statements.append(statement)
-
-    return statements
 
 
 def count_rows(page):
