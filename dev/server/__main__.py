@@ -9,6 +9,8 @@ from contextlib import ExitStack
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
+from sqlalchemy import make_url
+
 from app.core.clock import get_current_time
 from app.core.database import create_database_engine, open_session
 from app.operations.startup import StartupError, load_settings, run_uvicorn
@@ -98,6 +100,7 @@ def run_dev_server(arguments: Namespace) -> None:
         if not arguments.no_seed:
             add_sample_data(database_url)
 
+        print(f"Database: {make_url(database_url).database}")
         print(f"Elakka server: http://{HOST}:{arguments.port} (sign-in codes are printed here)")
         run_uvicorn(
             "dev.server.application:create_worker_app",

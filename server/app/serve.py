@@ -11,6 +11,7 @@ from app.operations.startup import (
     StartupError,
     load_settings,
     require_migrated_database,
+    require_writable_photo_directory,
     run_uvicorn,
 )
 
@@ -29,6 +30,7 @@ def main() -> None:
         settings = load_settings(ENV_FILE)
         create_gateways(settings)
         require_migrated_database(settings.database_url.get_secret_value())
+        require_writable_photo_directory(settings.photo_directory)
     except (StartupError, ValueError) as error:
         sys.exit(str(error))
     configure_logging(settings.log_level)

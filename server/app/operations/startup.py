@@ -1,5 +1,8 @@
 """The checks and the uvicorn options that every entry point shares."""
 
+from pathlib import Path
+from tempfile import TemporaryFile
+
 import uvicorn
 from alembic.config import Config
 from alembic.runtime.migration import MigrationContext
@@ -49,6 +52,16 @@ def require_migrated_database(database_url: str) -> None:
             f"The database is at revision {revision}, not {expected_revision}: "
             "run `poetry run alembic upgrade head`."
         )
+
+
+def require_writable_photo_directory(photo_directory: Path) -> None:
+    try:
+        photo_directory.mkdir(parents=True, exist_ok=True)
+        TemporaryFile(dir=photo_directory).close()
+    except OSError as error:
+        raise StartupError(
+            f"Cannot write to {photo_directory}: change its permissions or set PHOTO_DIRECTORY."
+        ) from error
 
 
 def run_uvicorn(

@@ -1,15 +1,14 @@
 import secrets
-import socket
 
 import pytest
+
+from tests.notifications.support import reserve_closed_port
 
 
 @pytest.fixture
 def closed_port():
-    """A port that this fixture holds without listening, so a connection is refused."""
-    with socket.socket() as reserved_socket:
-        reserved_socket.bind(("127.0.0.1", 0))
-        yield reserved_socket.getsockname()[1]
+    with reserve_closed_port() as port:
+        yield port
 
 
 @pytest.fixture
