@@ -32,6 +32,7 @@ export * from './lists/ListRow';
 export * from './lists/SettingsRows';
 export * from './lists/SummaryRow';
 export * from './lists/SwipeActions';
+export * from './lists/SwipeList';
 export * from './overlays/BottomSheet';
 export * from './overlays/ChoiceSheet';
 export * from './overlays/ConfirmationSheet';

@@ -108,6 +108,7 @@ export const upiIdField = createOptionalField(text =>
   matchPattern(text.trim(), UPI_ID_PATTERN, 'upiIdInvalid'),
 );
 
+export const paymentMethodField = z.enum(['cash', 'bank', 'upi', 'other']);
 export const rateField = createField(parseRate);
 export const optionalRateField = createOptionalField(parseRate);
 /** Positive, as typed. */

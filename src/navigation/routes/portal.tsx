@@ -1,11 +1,16 @@
 import {MyLotsScreen} from '../../screens/portal/MyLotsScreen';
+import {MyStatementScreen} from '../../screens/portal/MyStatementScreen';
 import type {Role} from '../../types/entities';
 import {Stack} from '../Stack';
 
 export function renderPortalRoutes(role: Role) {
+  if (role !== 'customer') {
+    return null;
+  }
   return (
-    role === 'customer' && (
+    <>
       <Stack.Screen name="MyLots" component={MyLotsScreen} />
-    )
+      <Stack.Screen name="MyStatement" component={MyStatementScreen} />
+    </>
   );
 }

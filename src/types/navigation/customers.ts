@@ -1,4 +1,6 @@
 export type CustomerParamList = {
   Customers: undefined;
   CustomerDetail: {customerId: string};
+  Payment: {customerId: string};
+  Adjustment: {customerId: string};
 };

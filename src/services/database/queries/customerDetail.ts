@@ -3,7 +3,7 @@ import type {Customer, Grams, Lot, MinorUnits} from '../../../types/entities';
 import type {SqlReader} from '../Database';
 import {findEntity, selectEntities} from '../entityTables';
 import {selectAggregateRow} from './aggregates';
-import {listPendingHeldPayments, type PendingHeldPayment} from './heldPayments';
+import {listHeldPayments, type HeldPaymentListItem} from './heldPayments';
 
 export interface CustomerDetail {
   customer: Customer;
@@ -14,7 +14,9 @@ export interface CustomerDetail {
   entryCount: number;
   /** In order of intake. */
   readyLots: Lot[];
-  pendingHeldPayments: PendingHeldPayment[];
+  pendingHeldPayments: HeldPaymentListItem[];
+  /** The total of `pendingHeldPayments`, as a positive amount. */
+  heldMinor: MinorUnits;
 }
 
 interface LotTotals {
@@ -56,12 +58,21 @@ export async function findCustomerDetail(
      ORDER BY createdAt`,
     [customerId],
   );
+  const pendingHeldPayments = await listHeldPayments(
+    reader,
+    'pending',
+    customerId,
+  );
   return {
     customer,
     ...ledgerTotals,
     usualRatioHundredths: calculateAverageRatio(driedRawGrams, dryGrams),
     lotCount,
     readyLots,
-    pendingHeldPayments: await listPendingHeldPayments(reader, customerId),
+    pendingHeldPayments,
+    heldMinor: pendingHeldPayments.reduce(
+      (sum, payment) => sum - payment.amountMinor,
+      0,
+    ),
   };
 }

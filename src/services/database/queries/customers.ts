@@ -128,3 +128,10 @@ export function listCustomersWithPhone(
     [phone, excludedCustomerId],
   );
 }
+
+export async function hasCustomers(reader: SqlReader): Promise<boolean> {
+  const rows = await reader.selectRows(
+    'SELECT 1 FROM customers WHERE deleted = 0 LIMIT 1',
+  );
+  return rows.length > 0;
+}

@@ -4,21 +4,22 @@ import {selectEntities} from '../entityTables';
 import {createCondition, joinConditions} from './conditions';
 import {CUSTOMER_NAME_COLUMN, MEMBER_NAME_COLUMN} from './nameColumns';
 
-export interface PendingHeldPayment extends HeldPayment {
+export interface HeldPaymentListItem extends HeldPayment {
   customerName: string;
   memberName: string | null;
 }
 
-/** Lists the payments awaiting approval, oldest first: the facility's, or one customer's. */
-export function listPendingHeldPayments(
+/** Lists the held payments in `status`, oldest first: the facility's, or one customer's. */
+export function listHeldPayments(
   reader: SqlReader,
+  status: HeldPayment['status'],
   customerId?: string,
-): Promise<PendingHeldPayment[]> {
+): Promise<HeldPaymentListItem[]> {
   const where = joinConditions('AND', [
-    createCondition("status = 'pending'"),
+    createCondition('status = ?', status),
     customerId ? createCondition('customerId = ?', customerId) : null,
   ]);
-  return selectEntities<'heldPayments', PendingHeldPayment>(
+  return selectEntities<'heldPayments', HeldPaymentListItem>(
     reader,
     'heldPayments',
     `SELECT *, ${CUSTOMER_NAME_COLUMN}, ${MEMBER_NAME_COLUMN}

@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {NestedHeader, useSheet} from '../../components';
+import {joinDetails} from '../../components/lots/joinDetails';
+import {usePlatform} from '../../context/PlatformContext';
+import {useToast} from '../../context/ToastContext';
+import {formatPhone} from '../../domain/phone';
+import {useFormatters} from '../../hooks/useFormatters';
+import type {CustomerDetail} from '../../services/database/queries/customerDetail';
+import {CustomerOptionsSheet} from './CustomerOptionsSheet';
+
+export function CustomerHeader({detail}: {detail: CustomerDetail}) {
+  const {name, phone, preferredChannel, anonymised} = detail.customer;
+  const {t} = useTranslation(['customers', 'common']);
+  const {formatCustomerName} = useFormatters();
+  const {externalApps} = usePlatform();
+  const showToast = useToast();
+  const optionsSheet = useSheet();
+
+  function reportCallFailure() {
+    showToast(t('detail.callFailed'), {isError: true});
+  }
+
+  return (
+    <>
+      <NestedHeader
+        title={formatCustomerName(name)}
+        subtitle={
+          phone === null
+            ? t('noPhone')
+            : joinDetails(
+                formatPhone(phone),
+                t(`common:channels.${preferredChannel}`),
+              )
+        }
+        actions={[
+          phone !== null && {
+            icon: 'phone-outline',
+            label: t('common:actions.call'),
+            onPress: () =>
+              externalApps.openDialer(phone).catch(reportCallFailure),
+          },
+          !anonymised && {
+            icon: 'dots-vertical',
+            label: t('common:actions.moreOptions'),
+            onPress: optionsSheet.open,
+          },
+        ]}
+      />
+      <CustomerOptionsSheet {...optionsSheet.props} detail={detail} />
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {
+  AmountText,
+  Avatar,
+  BottomSheet,
+  ListRow,
+  Notice,
+  useSheet,
+} from '../../components';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useLocalQuery} from '../../hooks/useLocalQuery';
+import {listHeldPayments} from '../../services/database/queries/heldPayments';
+import {HeldPaymentDetails} from './HeldPaymentDetails';
+
+/** Counts the facility's payments awaiting approval, and leads to the customer of each. */
+export function PendingPaymentsNotice() {
+  const {t} = useTranslation('ledger');
+  const navigation = useNavigation();
+  const {formatCustomerName} = useFormatters();
+  const sheet = useSheet();
+  const {data: payments = []} = useLocalQuery(['pendingPayments'], reader =>
+    listHeldPayments(reader, 'pending'),
+  );
+  const summary = t('held.pendingNotice', {count: payments.length});
+
+  function openCustomer(customerId: string) {
+    sheet.closeAndRun(() =>
+      navigation.navigate('CustomerDetail', {customerId}),
+    );
+  }
+
+  return (
+    <>
+      {payments.length > 0 && (
+        <Notice
+          tone="warning"
+          icon="clock-outline"
+          message={summary}
+          onPress={sheet.open}
+        />
+      )}
+      <BottomSheet
+        {...sheet.props}
+        title={t('held.listTitle')}
+        subtitle={summary}
+        layout="flush">
+        {payments.map(payment => (
+          <ListRow
+            key={payment.id}
+            title={formatCustomerName(payment.customerName)}
+            subtitle={<HeldPaymentDetails payment={payment} />}
+            leading={<Avatar name={payment.customerName} />}
+            trailing={<AmountText amountMinor={-payment.amountMinor} />}
+            onPress={() => openCustomer(payment.customerId)}
+          />
+        ))}
+      </BottomSheet>
+    </>
+  );
+}
