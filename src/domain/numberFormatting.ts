@@ -64,6 +64,11 @@ export function formatCount(count: number): string {
   return QUANTITY_FORMAT.format(count);
 }
 
+/** Returns the options of a plural translation whose number has digit grouping. */
+export function getCountOptions(count: number) {
+  return {count, formattedCount: formatCount(count)};
+}
+
 /** Returns kilograms without the unit or trailing zeros: "1,180" or "52.5". */
 export function formatWeight(weightGrams: Grams | null): string {
   return weightGrams === null

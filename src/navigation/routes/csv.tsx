@@ -1,5 +1,12 @@
+import {CustomerImportScreen} from '../../screens/csv/CustomerImportScreen';
 import type {Role} from '../../types/entities';
+import {Stack} from '../Stack';
 
-export function renderCsvRoutes(_role: Role) {
-  return null;
+export function renderCsvRoutes(role: Role) {
+  if (role !== 'owner') {
+    return null;
+  }
+  return (
+    <Stack.Screen name="CustomerImport" component={CustomerImportScreen} />
+  );
 }

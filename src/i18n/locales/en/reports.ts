@@ -1,1 +1,40 @@
-export const reports = {} as const;
+export const reports = {
+  title: 'Reports',
+  lotCount_one: '{{formattedCount}} lot',
+  lotCount_other: '{{formattedCount}} lots',
+  throughput: {
+    received: 'Lots received',
+    pickedUp: 'Picked up',
+    rawKg: 'Raw kg',
+    dryKg: 'Dry kg',
+    averageRatio: 'Average ratio',
+    yieldPercent: 'Outturn',
+    inStore: 'Dry in store now',
+  },
+  chart: {
+    titles: {
+      day: 'Lots per day',
+      week: 'Lots per week',
+      month: 'Lots per month',
+    },
+    emptyTitle: 'No lots received in this period',
+    emptyMessage: 'Choose other dates to see earlier work.',
+  },
+  money: {
+    charges: 'Charges',
+    payments: 'Payments',
+    adjustments: 'Adjustments',
+    outstanding: 'Total outstanding',
+    balanceTitle: 'Balance of all customers',
+    opening: 'Opening balance',
+    closing: 'Closing balance',
+    owing: 'To collect · {{customerCount}}',
+    credit: 'Credit · {{customerCount}}',
+  },
+  topCustomers: 'Top customers',
+  paymentsByMethod: 'Payments by method',
+  paymentsByMember: 'Payments taken by',
+  unknownMember: 'Unnamed member',
+  footnote:
+    'Raw kg covers the lots received in this period. Dry kg, ratio and outturn cover the lots dried in it. Cancelled lots add no weight.',
+} as const;

@@ -1,0 +1,41 @@
+export const CUSTOMER_COLUMNS = ['name', 'phone', 'balance', 'notes'] as const;
+export type CustomerColumn = (typeof CUSTOMER_COLUMNS)[number];
+
+/** The headings of the sample file. They are English in every language. */
+export const STANDARD_HEADINGS: Record<CustomerColumn, string> = {
+  name: 'Name',
+  phone: 'Phone',
+  balance: 'Opening balance',
+  notes: 'Notes',
+};
+
+// Matched against the result of `normalizeHeading`.
+const HEADING_PATTERNS: Record<CustomerColumn, RegExp> = {
+  name: /^(?:(?:full)?name|(?:customer|party|grower|farmer)(?:name)?|പേര്|பெயர்)$/,
+  phone:
+    /^(?:(?:phone|mobile|mob|telephone|contact)(?:no|number)?|ഫോൺ|മൊബൈൽ|தொலைபேசி|கைபேசி)$/,
+  balance:
+    /^(?:(?:opening|closing)?balance|(?:balance|amount)?dues?|amount|outstanding|ബാക്കി|பாக்கி|நிலுவை)$/,
+  notes: /^(?:notes?|remarks?|കുറിപ്പ്|குறிப்பு)$/,
+};
+
+const BRACKETED_UNIT = /\([^()]*\)|\[[^[\]]*\]/g;
+const SEPARATORS = /[\s_.:*#₹"-]/g;
+
+/** Reduces "Opening Balance (₹)" to "openingbalance". */
+function normalizeHeading(heading: string): string {
+  return heading
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(BRACKETED_UNIT, '')
+    .replace(SEPARATORS, '');
+}
+
+export function identifyColumn(heading: string): CustomerColumn | null {
+  const normalizedHeading = normalizeHeading(heading);
+  return (
+    CUSTOMER_COLUMNS.find(column =>
+      HEADING_PATTERNS[column].test(normalizedHeading),
+    ) ?? null
+  );
+}
