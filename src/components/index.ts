@@ -38,6 +38,7 @@ export * from './overlays/ChoiceSheet';
 export * from './overlays/ConfirmationSheet';
 export * from './overlays/OptionsSheet';
 export * from './overlays/SlidingModal';
+export * from './overlays/useOpenCount';
 export * from './overlays/useSheet';
 export * from './states/EmptyState';
 export * from './states/MessageScreen';

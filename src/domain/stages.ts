@@ -1,4 +1,4 @@
-import type {Stage} from '../types/entities';
+import type {NotifyingStage, Stage} from '../types/entities';
 
 export const STAGE_ORDER: readonly Stage[] = [
   'received',
@@ -27,4 +27,8 @@ export function getNextStage(stage: Stage): Stage | null {
     return null;
   }
   return STAGE_ORDER[STAGE_ORDER.indexOf(stage) + 1] ?? null;
+}
+
+export function isNotifyingStage(stage: Stage): stage is NotifyingStage {
+  return NOTIFYING_STAGES.includes(stage);
 }

@@ -17,6 +17,7 @@ export interface DateRange {
 
 export type Role = ApiSchemas['Role'];
 export type Stage = ApiSchemas['Stage'];
+export type NotifyingStage = Exclude<Stage, 'drying' | 'cancelled'>;
 export type Channel = ApiSchemas['Channel'];
 export type PreferredChannel = ApiSchemas['PreferredChannel'];
 export type PaymentMethod = ApiSchemas['PaymentMethod'];

@@ -22,3 +22,9 @@ export function listMembers(reader: SqlReader): Promise<Member[]> {
     'SELECT * FROM members ORDER BY name COLLATE NOCASE, id',
   );
 }
+
+/** The facility's currency is locked from its first ledger entry. */
+export async function hasLedgerEntries(reader: SqlReader): Promise<boolean> {
+  const rows = await reader.selectRows('SELECT id FROM ledgerEntries LIMIT 1');
+  return rows.length > 0;
+}

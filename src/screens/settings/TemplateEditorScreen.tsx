@@ -1,0 +1,145 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {
+  Button,
+  Card,
+  CHANNEL_ICONS,
+  FormScreen,
+  PillRow,
+  RowGroup,
+  SettingsRow,
+  TextField,
+  useDiscardGuard,
+} from '../../components';
+import {useAppearance} from '../../context/AppearanceContext';
+import {useFacility} from '../../context/FacilityContext';
+import {useToast} from '../../context/ToastContext';
+import defaultTemplates from '../../domain/defaultTemplates.json';
+import {templateField} from '../../domain/fieldSchemas';
+import {findUnknownVariables, TEMPLATE_VARIABLES} from '../../domain/templates';
+import {normalizeText} from '../../domain/text';
+import {useWriteMutation} from '../../hooks/useWriteMutation';
+import {setTemplate} from '../../services/repositories/facilityRepository';
+import {makeStyles} from '../../theme';
+import type {ScreenProps} from '../../types/navigation';
+import {TemplatePreviewCard} from './TemplatePreviewCard';
+import {useCaretInsertion} from './useCaretInsertion';
+
+/** Extends `templateField` with a message that names the unknown variables. */
+function useTemplateSchema() {
+  const {t} = useTranslation('settings');
+  const textWithKnownVariables = z.string().superRefine((text, context) => {
+    const variables = findUnknownVariables(text).join(', ');
+    if (variables !== '') {
+      context.addIssue({
+        code: 'custom',
+        message: t('template.unknownVariables', {variables}),
+      });
+    }
+  });
+  return z.object({template: textWithKnownVariables.pipe(templateField)});
+}
+
+export function TemplateEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'TemplateEditor'>) {
+  const {stage} = route.params;
+  const {t} = useTranslation(['settings', 'common']);
+  const styles = useStyles();
+  const showToast = useToast();
+  const {templates} = useFacility();
+  const defaultTemplate = defaultTemplates[useAppearance().language][stage];
+  const {control, formState, handleSubmit, setValue} = useForm({
+    mode: 'onChange',
+    resolver: zodResolver(useTemplateSchema()),
+    defaultValues: {template: templates[stage] ?? defaultTemplate},
+  });
+  const text = useWatch({control, name: 'template'});
+  const isDefault = ['', defaultTemplate].includes(normalizeText(text));
+  const {inputProps, insertText, replaceText} = useCaretInsertion(
+    text,
+    nextText =>
+      setValue('template', nextText, {shouldDirty: true, shouldValidate: true}),
+  );
+  const {discardSheet, leaveWithoutAsking} = useDiscardGuard(formState.isDirty);
+
+  const save = useWriteMutation(setTemplate, {
+    onSuccess() {
+      leaveWithoutAsking(navigation.goBack);
+      showToast(t('template.saved'));
+    },
+  });
+  const submitForm = handleSubmit(({template}) =>
+    save.mutate({stage, template: isDefault ? null : template}),
+  );
+
+  return (
+    <FormScreen
+      title={t('template.title', {stage: t(`common:stages.${stage}`)})}
+      error={save.error}
+      actions={
+        <>
+          {text !== defaultTemplate && (
+            <Button
+              variant="tonal"
+              label={t('template.reset')}
+              onPress={() => replaceText(defaultTemplate)}
+            />
+          )}
+          <Button
+            label={t('template.save')}
+            isBusy={save.isPending}
+            onPress={submitForm}
+          />
+        </>
+      }>
+      <Card>
+        <TextField
+          control={control}
+          name="template"
+          label={t('template.field')}
+          hint={t(isDefault ? 'template.defaultHint' : 'template.customHint')}
+          multiline
+          inputStyle={styles.input}
+          {...inputProps}
+        />
+        <PillRow>
+          {TEMPLATE_VARIABLES.map(variable => (
+            <Button
+              key={variable}
+              variant="outline"
+              icon="plus"
+              label={t(`template.variables.${variable}`)}
+              accessibleName={t('template.insertVariable', {
+                variable: t(`template.variables.${variable}`),
+              })}
+              onPress={() => insertText(`{${variable}}`)}
+            />
+          ))}
+        </PillRow>
+      </Card>
+      <TemplatePreviewCard
+        stage={stage}
+        template={isDefault ? defaultTemplate : text}
+      />
+      <RowGroup>
+        <SettingsRow
+          icon={CHANNEL_ICONS.whatsapp}
+          title={t('template.whatsAppTitle')}
+          value={t('template.whatsAppNote')}
+        />
+        <SettingsRow
+          icon={CHANNEL_ICONS.sms}
+          title={t('template.smsTitle')}
+          value={t('template.smsNote')}
+        />
+      </RowGroup>
+      {discardSheet}
+    </FormScreen>
+  );
+}
+
+const useStyles = makeStyles({input: {minHeight: 116, lineHeight: 22}});
