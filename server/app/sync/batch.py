@@ -74,9 +74,8 @@ class PushBatch:
         return ItemBlockedError(ErrorCode.PARENT_MISSING)
 
     def insert_row(self, row: SyncedModel) -> None:
-        """Stamp `row` if it has no change sequence yet, and insert it at the next `flush_rows`."""
-        if not row.change_sequence:
-            self.counter.stamp_row(row)
+        """Stamp `row` now and insert it at the next `flush_rows`."""
+        self.counter.stamp_row(row)
         self.unsaved_rows[str(row.__tablename__)].append(row)
 
     def flush_rows(self) -> None:

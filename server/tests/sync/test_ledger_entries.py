@@ -140,6 +140,14 @@ def test_accepted_payment_keeps_its_id_and_author(owner_device, staff, held_paym
     assert owner_device.pull_row("ledgerEntries", held_payment_id)["byMemberId"] == staff.member.id
 
 
+def test_accepted_payment_arrives_in_an_incremental_pull(owner_device, held_payment_id):
+    owner_device.pull_tables()
+
+    owner_device.apply_items(build_review(held_payment_id, "accepted"))
+
+    assert owner_device.pull_values("ledgerEntries", "id") == [held_payment_id]
+
+
 def test_payment_accepted_twice_is_counted_once(owner_device, customer_id, held_payment_id):
     owner_device.apply_items(*(build_review(held_payment_id, "accepted") for _ in range(2)))
 
