@@ -1,5 +1,7 @@
 import {expect} from '@playwright/test';
 import type {Locator, Page} from '@playwright/test';
+import type {TestFacility} from '../../support/TestFacility';
+import type {Device} from './Device';
 
 export function getButton(scope: Page | Locator, name: string): Locator {
   return scope.getByRole('button', {name, exact: true});
@@ -8,7 +10,8 @@ export function getButton(scope: Page | Locator, name: string): Locator {
 /** Finds a card of the Lots list by its code or customer. */
 export function getLotRow(page: Page, text: string): Locator {
   return page
-    .getByRole('button', {name: /Raw.*Dry.*Ratio/})
+    .getByRole('button')
+    .filter({hasText: /Raw.*Dry.*Ratio/})
     .filter({hasText: text});
 }
 
@@ -27,6 +30,24 @@ export function getMessageLog(page: Page): Locator {
 
 export async function waitForSheetsToClose(page: Page): Promise<void> {
   await expect(page.getByRole('dialog')).toHaveCount(0);
+}
+
+/** Signs `member` in and opens `lot` from the list. */
+export async function openLot(
+  device: Device,
+  member: {phone?: string | null},
+  lot: {code: string},
+): Promise<void> {
+  await device.signIn(member);
+  await getLotRow(device.page, lot.code).click();
+}
+
+/** Returns the amounts of the server's ledger entries, oldest first. */
+export async function listServerAmounts(
+  facility: TestFacility,
+): Promise<string[]> {
+  const {changes} = await facility.api.sync.pullChanges(null);
+  return changes.ledgerEntries.map(entry => entry.amount);
 }
 
 /** From Lots, opens New lot and fills its required fields. */

@@ -1,0 +1,123 @@
+import {expect, test} from './support/fixtures';
+import {
+  chooseLotOption,
+  getButton,
+  getFigure,
+  getTimeline,
+  listServerAmounts,
+  openLot,
+} from './support/lotActions';
+
+test('a corrected raw weight reverses and replaces the charge', async ({
+  page,
+  device,
+  facility,
+}) => {
+  await openLot(
+    device,
+    facility.owner,
+    await facility.addLot({stage: 'dried'}),
+  );
+
+  await chooseLotOption(page, 'Edit');
+  await page.getByLabel('Raw weight').fill('205');
+  await expect(page.getByText('₹820.00 charged instead')).toBeVisible();
+  await getButton(page, 'Save changes').click();
+
+  await expect
+    .poll(() => listServerAmounts(facility))
+    .toEqual(['1000.00', '-1000.00', '820.00']);
+});
+
+test('Edit moves a lot to another customer', async ({
+  page,
+  device,
+  facility,
+}) => {
+  await facility.addCustomer({name: 'Mercy Joseph'});
+  await openLot(
+    device,
+    facility.owner,
+    await facility.addLot({stage: 'dried'}),
+  );
+
+  await chooseLotOption(page, 'Edit');
+  await getButton(page, 'Customer: Ravi T.').click();
+  await page.getByRole('button', {name: 'Mercy Joseph'}).click();
+  await expect(
+    page.getByText('Mercy Joseph will be charged ₹1,000.00'),
+  ).toBeVisible();
+  await getButton(page, 'Save changes').click();
+
+  await expect(
+    page.getByRole('button', {name: 'Mercy Joseph Dried'}),
+  ).toBeVisible();
+});
+
+test('a note edit keeps a weight that another device corrected meanwhile', async ({
+  page,
+  device,
+  facility,
+}) => {
+  const lot = await facility.addLot();
+  await openLot(device, facility.owner, lot);
+  await chooseLotOption(page, 'Edit');
+  await page.getByLabel('Grade note').fill('Bold');
+  await facility.upsertRow('lots', {rawKg: '205'}, lot.id);
+  await device.runSync();
+
+  await getButton(page, 'Save changes').click();
+
+  await expect(page.getByRole('button', {name: 'Ravi T. Bold'})).toBeVisible();
+  await expect(getFigure(page, 'Raw')).toContainText('205 kg');
+});
+
+test('a step back shows its reason on the timeline', async ({
+  page,
+  device,
+  facility,
+}) => {
+  await openLot(
+    device,
+    facility.owner,
+    await facility.addLot({stage: 'dried'}),
+  );
+
+  await chooseLotOption(page, 'Step back one stage');
+  await page.getByLabel('Reason').fill('Still damp');
+  await getButton(page, 'Move back to Drying').click();
+
+  await expect(getTimeline(page)).toContainText(
+    /Moved back to Drying.*Still damp/,
+  );
+});
+
+test('the owner waives the charge of a cancelled lot', async ({
+  page,
+  device,
+  facility,
+}) => {
+  await openLot(
+    device,
+    facility.owner,
+    await facility.addLot({stage: 'dried'}),
+  );
+
+  await chooseLotOption(page, 'Cancel lot');
+  await page.getByRole('switch', {name: 'Waive the charge'}).click();
+  await getButton(page, 'Cancel lot').click();
+
+  await expect(getFigure(page, 'Charge waived')).toBeVisible();
+  await expect
+    .poll(() => listServerAmounts(facility))
+    .toEqual(['1000.00', '-1000.00']);
+});
+
+test('the owner deletes an uncharged lot', async ({page, device, facility}) => {
+  await openLot(device, facility.owner, await facility.addLot());
+
+  await chooseLotOption(page, 'Delete');
+  await getButton(page, 'Delete lot').click();
+
+  await expect(page.getByText('No lots yet')).toBeVisible();
+});
