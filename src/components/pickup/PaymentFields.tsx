@@ -2,21 +2,22 @@ import {useWatch, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {encodeAmount} from '../../domain/decimal';
-import {optionalPaymentAmountField} from '../../domain/fieldSchemas';
+import {
+  optionalPaymentAmountField,
+  paymentMethodField,
+} from '../../domain/fieldSchemas';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {MinorUnits} from '../../types/entities';
 import {Button} from '../controls/Button';
+import {PaymentMethodField} from '../customers/PaymentMethodField';
 import {BalanceText} from '../display/AmountText';
 import {Text} from '../display/Text';
-import {SegmentedField} from '../forms/ChoiceFields';
 import {NumberField} from '../forms/TextFields';
 import {UpiPaymentCard} from './UpiPaymentCard';
 
-const PAYMENT_METHODS = ['cash', 'bank', 'upi', 'other'] as const;
-
 export const pickupPaymentSchema = z.object({
   amountMinor: optionalPaymentAmountField,
-  method: z.enum(PAYMENT_METHODS),
+  method: paymentMethodField,
 });
 
 interface PaymentFieldsProps {
@@ -72,15 +73,7 @@ export function PaymentFields({
               balanceMinor={balanceMinor - (amountMinor ?? 0)}
             />
           </Text>
-          <SegmentedField
-            control={control}
-            name="method"
-            label={t('method')}
-            choices={PAYMENT_METHODS.map(method => ({
-              value: method,
-              label: t(`common:methods.${method}`),
-            }))}
-          />
+          <PaymentMethodField control={control} name="method" />
         </>
       )}
       <UpiPaymentCard amountMinor={amountMinor ?? balanceMinor} />

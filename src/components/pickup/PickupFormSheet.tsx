@@ -46,7 +46,7 @@ export function PickupFormSheet({
   onSaved,
   ...overlayProps
 }: PickupFormSheetProps) {
-  const {customer, readyLots, pendingHeldPayments} = customerDetail;
+  const {customer, readyLots, heldMinor} = customerDetail;
   const {t} = useTranslation(['pickup', 'lots', 'common']);
   const styles = useStyles();
   const {canRecordPayments} = usePermissions();
@@ -64,10 +64,6 @@ export function PickupFormSheet({
   const selectedLots = readyLots.filter(lot => selectedIds.has(lot.id));
   const {dryGrams} = sumWeights(selectedLots);
   // The customer has already handed over a held payment, and must not be asked for it again.
-  const heldMinor = pendingHeldPayments.reduce(
-    (sum, payment) => sum - payment.amountMinor,
-    0,
-  );
   const balanceMinor = customerDetail.balanceMinor - heldMinor;
 
   const submitForm = form.handleSubmit(({amountMinor, method}) => {

@@ -99,7 +99,7 @@ const useStyles = makeStyles(({spacing}) => ({
   container: {gap: 6, paddingHorizontal: spacing.lg, paddingVertical: 10},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   texts: {flex: 1},
-  inputColumn: {width: 96},
+  inputColumn: {width: 88},
   input: {textAlign: 'right', fontWeight: FONT_WEIGHTS.medium},
-  ratioColumn: {minWidth: 40, alignItems: 'flex-end'},
+  ratioColumn: {minWidth: 48, alignItems: 'flex-end'},
 }));

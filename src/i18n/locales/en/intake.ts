@@ -2,7 +2,7 @@ export const intake = {
   title: 'New lot',
   previousLot: 'Last saved: {{code}}',
   customer: 'Customer',
-  usualRatio: 'usual ratio {{ratio}}',
+  usualRatio: 'usual ratio\u00a0{{ratio}}',
   rawWeight: 'Raw weight',
   expectedCharge: 'Charge when dried, at {{rate}}/kg',
   bags: 'Bags',

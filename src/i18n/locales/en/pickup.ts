@@ -5,7 +5,6 @@ export const pickup = {
   heldPayments: 'This counts {{amount}} that awaits the owner’s approval.',
   payment: 'Payment',
   payInFull: 'Full amount',
-  method: 'Method',
   remainingBalance: 'After this payment:',
   paymentsNotAllowed: 'Only the owner can record a payment.',
   upi: {
