@@ -5,6 +5,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import {ActionBarProvider} from '../context/ActionBarContext';
 import {AppearanceProvider} from '../context/AppearanceContext';
 import {ClockProvider} from '../context/ClockContext';
 import {ModalQueueProvider} from '../context/ModalQueueContext';
@@ -31,7 +32,9 @@ export function AppProviders({
           <ThemedStatusBar />
           <ClockProvider>
             <ModalQueueProvider>
-              <ToastProvider>{children}</ToastProvider>
+              <ActionBarProvider>
+                <ToastProvider>{children}</ToastProvider>
+              </ActionBarProvider>
             </ModalQueueProvider>
           </ClockProvider>
         </AppearanceProvider>

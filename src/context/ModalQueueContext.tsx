@@ -2,9 +2,9 @@ import {createContext, useState, type PropsWithChildren} from 'react';
 import {ModalQueue} from '../utils/ModalQueue';
 import {useRequiredContext} from './useRequiredContext';
 
-const ModalQueueContext = createContext<ModalQueue | null>(null);
-
 /** The app has one queue, and each modal has another for the modals nested in it. */
+export const ModalQueueContext = createContext<ModalQueue | null>(null);
+
 export function ModalQueueProvider({children}: PropsWithChildren) {
   const [queue] = useState(() => new ModalQueue());
   return <ModalQueueContext value={queue}>{children}</ModalQueueContext>;

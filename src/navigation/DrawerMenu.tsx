@@ -7,6 +7,7 @@ import {Avatar, Icon, ListRow, Notice, Text, TouchTarget} from '../components';
 import {useFacilityProfile} from '../context/FacilityContext';
 import {formatCount} from '../domain/numberFormatting';
 import {formatPhone} from '../domain/phone';
+import {useIsCompactHeight} from '../hooks/useIsCompactHeight';
 import {useLocalQuery} from '../hooks/useLocalQuery';
 import {useSyncSummary} from '../hooks/useSyncSummary';
 import {countActiveLots} from '../services/database/queries/lots';
@@ -65,6 +66,7 @@ interface DrawerMenuProps {
 export function DrawerMenu({activeRouteName, onSelect}: DrawerMenuProps) {
   const {t} = useTranslation(['navigation', 'common']);
   const styles = useStyles();
+  const isCompactHeight = useIsCompactHeight();
   const insets = useSafeAreaInsets();
   const {facility, member} = useFacilityProfile();
   const {tone, icon, title, lastSyncText} = useSyncSummary();
@@ -98,7 +100,9 @@ export function DrawerMenu({activeRouteName, onSelect}: DrawerMenuProps) {
         </View>
       </View>
       <Divider />
-      <View role="menu" style={styles.items}>
+      <View
+        role="menu"
+        style={[styles.items, !isCompactHeight && styles.spacedItems]}>
         {DRAWER_ROUTES[member.role].map(routeName => (
           <DrawerItem
             key={routeName}
@@ -142,15 +146,15 @@ const useStyles = makeStyles(({colors, spacing}) => ({
     paddingVertical: spacing.lg,
   },
   items: {flexGrow: 1, padding: spacing.sm},
+  spacedItems: {gap: spacing.xs, paddingTop: spacing.md},
   item: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
-    minHeight: 52,
     paddingHorizontal: spacing.lg,
     borderRadius: RADII.pill,
   },
   activeItem: {backgroundColor: colors.accentTint},
   syncNotice: {paddingHorizontal: spacing.md},
-  account: {marginVertical: spacing.xs, paddingRight: spacing.xl},
+  account: {paddingRight: spacing.xl},
 }));

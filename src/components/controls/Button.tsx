@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {useIsCompactWidth} from '../../hooks/useIsCompactWidth';
 import {makeStyles, RADII, SIZES, useColors, type ColorName} from '../../theme';
 import {Icon, type IconName} from '../display/Icon';
 import {Text} from '../display/Text';
@@ -53,6 +54,9 @@ export function Button({
   const colors = useColors();
   const isInButtonRow = useContext(IsInButtonRowContext);
   const isSmall = variant === 'outline' || variant === 'text';
+  const isStretched = isInButtonRow && !isSmall;
+  // Two buttons share a narrow row only without icons.
+  const showsIcons = !(useIsCompactWidth() && isStretched);
   const iconSize = isSmall ? 18 : 20;
 
   return (
@@ -61,14 +65,12 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={isBusy ? undefined : () => onPress()}
-      style={[
-        styles.target,
-        isInButtonRow && !isSmall && styles.stretched,
-        style,
-      ]}>
+      style={[styles.target, isStretched && styles.stretched, style]}>
       <View style={[styles.surface, styles[variant]]}>
         <View style={[styles.content, isBusy && styles.invisible]}>
-          {icon && <Icon name={icon} size={iconSize} color={labelColor} />}
+          {showsIcons && icon && (
+            <Icon name={icon} size={iconSize} color={labelColor} />
+          )}
           <Text
             variant={isSmall ? 'body' : 'bodyLarge'}
             weight="medium"
@@ -77,7 +79,7 @@ export function Button({
             style={styles.label}>
             {label}
           </Text>
-          {trailingIcon && (
+          {showsIcons && trailingIcon && (
             <Icon name={trailingIcon} size={iconSize} color={labelColor} />
           )}
         </View>
@@ -115,7 +117,7 @@ const useStyles = makeStyles(({colors, spacing}) => ({
   surface: {
     justifyContent: 'center',
     minHeight: SIZES.control,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: RADII.control,
   },

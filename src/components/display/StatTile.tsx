@@ -1,5 +1,6 @@
 import {Children, type PropsWithChildren} from 'react';
 import {View} from 'react-native';
+import {useIsCompactWidth} from '../../hooks/useIsCompactWidth';
 import {makeStyles, RADII, type ColorName, type TextVariant} from '../../theme';
 import {Span, Text} from './Text';
 
@@ -48,9 +49,10 @@ export function Stat({
 
 export function StatTile(statProps: StatProps) {
   const styles = useStyles();
+  const isCompactWidth = useIsCompactWidth();
   return (
-    <View style={styles.tile}>
-      <Stat variant="title" {...statProps} />
+    <View style={[styles.tile, isCompactWidth && styles.compactTile]}>
+      <Stat variant={isCompactWidth ? 'heading' : 'title'} {...statProps} />
     </View>
   );
 }
@@ -79,6 +81,7 @@ const useStyles = makeStyles(({colors, spacing, typography}) => ({
     borderRadius: RADII.tile,
     backgroundColor: colors.input,
   },
+  compactTile: {paddingHorizontal: spacing.sm},
   row: {flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs},
   cell: {flexGrow: 1, maxWidth: '100%', padding: spacing.xs},
 }));

@@ -1,11 +1,13 @@
 import {
   createContext,
   useContext,
+  useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
 import {ScrollView, View, type ScrollViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useActionBarRegistration} from '../../context/ActionBarContext';
 import {makeStyles, SIZES, SPACING, useColors} from '../../theme';
 import {ButtonRow} from '../controls/Button';
 import {ErrorNotice} from '../display/Notice';
@@ -22,6 +24,24 @@ export interface ScreenLayoutProps extends PropsWithChildren {
   error?: unknown;
   floatingButton?: ReactNode;
   background?: 'background' | 'card';
+}
+
+function ActionBar({
+  actions,
+  error,
+}: Pick<ScreenLayoutProps, 'actions' | 'error'>) {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.md;
+  const [height, setHeight] = useState(0);
+  useActionBarRegistration(height);
+  return (
+    <View
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.actionBar, {paddingBottom}]}>
+      <ErrorNotice error={error} />
+      <ButtonRow>{actions}</ButtonRow>
+    </View>
+  );
 }
 
 /** The frame of every screen. It handles the safe areas and the keyboard, and does not scroll. */
@@ -53,16 +73,7 @@ export function Screen({
         </CoveredHeightContext>
         {floatingButton}
       </View>
-      {actions ? (
-        <View
-          style={[
-            styles.actionBar,
-            {paddingBottom: insets.bottom + SPACING.md},
-          ]}>
-          <ErrorNotice error={error} />
-          <ButtonRow>{actions}</ButtonRow>
-        </View>
-      ) : null}
+      {actions ? <ActionBar actions={actions} error={error} /> : null}
     </KeyboardAvoider>
   );
 }

@@ -1,4 +1,10 @@
-import {memo, useState, type PropsWithChildren} from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Animated,
@@ -9,7 +15,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {ModalQueueProvider} from '../../context/ModalQueueContext';
+import {ModalQueueContext} from '../../context/ModalQueueContext';
 import {makeStyles} from '../../theme';
 import {KeyboardAvoider} from '../layout/KeyboardAvoider';
 import {useModalTransition} from './useModalTransition';
@@ -26,6 +32,8 @@ interface SlidingModalProps extends OverlayProps, PropsWithChildren {
   panelStyle: StyleProp<ViewStyle>;
 }
 
+const IsParentOpenContext = createContext(true);
+
 /** Keeps its last children while `isFrozen`, so that a closing panel's content does not change. */
 const Freezable = memo(
   ({children}: PropsWithChildren<{isFrozen: boolean}>) => children,
@@ -34,7 +42,7 @@ const Freezable = memo(
 
 /** A panel that slides in over a scrim: the base of the sheets and the drawer. */
 export function SlidingModal({
-  isOpen,
+  isOpen: isOpenRequested,
   onClose,
   label,
   edge,
@@ -47,7 +55,9 @@ export function SlidingModal({
   const [panelSize, setPanelSize] = useState<{width: number; height: number}>(
     windowSize,
   );
-  const {phase, progress, finishDismissal} = useModalTransition(isOpen);
+  const isOpen = useContext(IsParentOpenContext) && isOpenRequested;
+  const {phase, progress, nestedQueue, finishDismissal} =
+    useModalTransition(isOpen);
 
   if (phase === 'hidden') {
     return null;
@@ -85,9 +95,11 @@ export function SlidingModal({
           onAccessibilityEscape={onClose}
           onLayout={event => setPanelSize(event.nativeEvent.layout)}
           style={[panelStyle, !isOpen && styles.closing, {transform}]}>
-          <ModalQueueProvider>
-            <Freezable isFrozen={!isOpen}>{children}</Freezable>
-          </ModalQueueProvider>
+          <ModalQueueContext value={nestedQueue}>
+            <IsParentOpenContext value={isOpen}>
+              <Freezable isFrozen={!isOpen}>{children}</Freezable>
+            </IsParentOpenContext>
+          </ModalQueueContext>
         </Animated.View>
       </KeyboardAvoider>
     </Modal>

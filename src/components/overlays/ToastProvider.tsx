@@ -1,12 +1,13 @@
 import {useCallback, useEffect, useState, type PropsWithChildren} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useMaxActionBarHeight} from '../../context/ActionBarContext';
 import {
   ToastContext,
   type ShowToast,
   type ToastOptions,
 } from '../../context/ToastContext';
-import {makeStyles, RADII, SHADOWS, SIZES} from '../../theme';
+import {makeStyles, RADII, SHADOWS, SIZES, SPACING} from '../../theme';
 import {Button} from '../controls/Button';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
@@ -14,8 +15,6 @@ import {KeyboardAvoider} from '../layout/KeyboardAvoider';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
-// Clears the action bar and the floating button.
-const BOTTOM_OFFSET = 84;
 
 interface Toast extends ToastOptions {
   message: string;
@@ -23,7 +22,10 @@ interface Toast extends ToastOptions {
 
 function ToastView({toast, onHide}: {toast: Toast; onHide(): void}) {
   const styles = useStyles();
-  const marginBottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const floatingButtonTop =
+    useSafeAreaInsets().bottom + SPACING.lg + SIZES.floatingButton;
+  const marginBottom =
+    Math.max(floatingButtonTop, useMaxActionBarHeight()) + SPACING.md;
   const {message, action, isError} = toast;
   return (
     <View

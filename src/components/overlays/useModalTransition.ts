@@ -2,6 +2,7 @@ import {useCallback, useEffect, useState} from 'react';
 import {Animated, Easing, Keyboard, Platform} from 'react-native';
 import {useModalQueue} from '../../context/ModalQueueContext';
 import {useIsMotionReduced} from '../../hooks/useIsMotionReduced';
+import {ModalQueue} from '../../utils/ModalQueue';
 
 const TRANSITION_DURATION_MS = 200;
 // Only iOS dismisses asynchronously, and it omits `onDismiss` for an unmounted modal.
@@ -12,6 +13,7 @@ type Phase = 'hidden' | 'presented' | 'dismissing';
 /** Presents a modal in its turn in the `ModalQueue`, and animates `progress` between 0 and 1. */
 export function useModalTransition(isOpen: boolean) {
   const queue = useModalQueue();
+  const [nestedQueue] = useState(() => new ModalQueue());
   const duration = useIsMotionReduced() ? 0 : TRANSITION_DURATION_MS;
   const [phase, setPhase] = useState<Phase>('hidden');
   const [progress] = useState(() => new Animated.Value(0));
@@ -46,11 +48,12 @@ export function useModalTransition(isOpen: boolean) {
     });
     animation.start(({finished}) => {
       if (finished && !isOpen) {
-        setPhase('dismissing');
+        // iOS dismisses only the top modal, so the nested ones must be gone first.
+        nestedQueue.runAfterDismissal(() => setPhase('dismissing'));
       }
     });
     return () => animation.stop();
-  }, [phase, isOpen, progress, duration]);
+  }, [phase, isOpen, progress, duration, nestedQueue]);
 
   useEffect(() => {
     if (phase !== 'dismissing') {
@@ -69,5 +72,5 @@ export function useModalTransition(isOpen: boolean) {
     [queue, present],
   );
 
-  return {phase, progress, finishDismissal};
+  return {phase, progress, nestedQueue, finishDismissal};
 }

@@ -57,7 +57,7 @@ export function AccountScreen() {
             onPress={languageSheet.open}
           />
           <SettingsRow
-            icon="theme-light-dark"
+            icon="brightness-6"
             title={t('theme')}
             value={t(`themes.${themePreference}`)}
             onPress={themeSheet.open}
