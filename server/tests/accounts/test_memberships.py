@@ -5,6 +5,7 @@ from app.models.customer import Customer
 from app.models.enums import Role
 from app.models.facility import Member
 from tests.fixtures.accounts import UNKNOWN_PHONE, get_error, run_concurrently
+from tests.fixtures.sync_items import build_edit
 
 pytestmark = pytest.mark.usefixtures("no_resend_interval")
 
@@ -77,6 +78,16 @@ class TestAfterACustomerLinkEnded:
         auth.sign_in(UNKNOWN_PHONE)
 
         assert get_error(auth.list_memberships(former_session["token"])) == (401, "member_removed")
+
+
+def test_customer_signs_in_after_the_number_is_changed_back(auth, invited_customer, owner_device):
+    auth.sign_in(invited_customer.phone)
+    for phone in (UNKNOWN_PHONE, invited_customer.phone):
+        owner_device.apply_items(build_edit("customers", invited_customer.id, phone=phone))
+
+    token = auth.sign_in(invited_customer.phone)["token"]
+
+    assert auth.list_memberships(token).status_code == 200
 
 
 def test_relatives_who_share_a_number_get_one_membership_each(auth, invited_customer, save_row):
