@@ -13,19 +13,16 @@ from app.main import create_app
 from dev.server.fake_gateways import FakeSmsGateway
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
+APP_FACTORY = f"{__name__}:create_worker_app"
 
 
 def create_worker_app():
-    return create_app(Settings(_env_file=None), Gateways(sms=FakeSmsGateway()))
+    return create_app(Settings(_env_file=None), Gateways(sms=FakeSmsGateway(recorded_messages=[])))
 
 
 class ServerProcess:
-    """Owns the listening socket, so that a request sent during a start waits for a worker."""
-
     def __init__(self, settings):
-        self.listener = socket.create_server(("127.0.0.1", 0))
-        self.url = f"http://127.0.0.1:{self.listener.getsockname()[1]}"
-        self.environment = os.environ | {
+        environment = os.environ | {
             "PYTHONPATH": str(SERVER_DIRECTORY.parent),
             "DATABASE_URL": settings.database_url.get_secret_value(),
             "TOKEN_SECRET": settings.token_secret.get_secret_value(),
@@ -34,18 +31,19 @@ class ServerProcess:
             # The delivery job then competes with the pushes for the facility lock.
             "NOTIFICATION_POLL_SECONDS": "0.25",
         }
-
-    def start_workers(self):
-        descriptor = self.listener.fileno()
-        options = f"--factory --workers 2 --fd {descriptor} --log-level warning".split()
-        self.process = subprocess.Popen(
-            [sys.executable, "-m", "uvicorn", f"{__name__}:create_worker_app", *options],
-            cwd=SERVER_DIRECTORY,
-            env=self.environment,
-            pass_fds=[descriptor],
-            start_new_session=True,
-        )
+        # The socket listens before the workers start, so the first request waits for one.
+        with socket.create_server(("127.0.0.1", 0)) as listener:
+            self.url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+            options = f"--factory --workers 2 --fd {listener.fileno()} --log-level warning"
+            self.process = subprocess.Popen(
+                [sys.executable, "-m", "uvicorn", APP_FACTORY, *options.split()],
+                cwd=SERVER_DIRECTORY,
+                env=environment,
+                pass_fds=[listener.fileno()],
+                start_new_session=True,
+            )
 
     def kill_workers(self):
-        os.killpg(self.process.pid, signal.SIGKILL)
-        self.process.wait()
+        if self.process.poll() is None:
+            os.killpg(self.process.pid, signal.SIGKILL)
+            self.process.wait()

@@ -15,27 +15,41 @@ from tests.sync.server_process import ServerProcess
 
 WRITER_COUNT = 8
 PUSH_COUNT = 10
-TIMEOUT_SECONDS = 120
+TIMEOUT_SECONDS = 60
 
 
 @pytest.fixture
-def server(engine, settings):
-    server = ServerProcess(settings)
-    server.start_workers()
-    yield server
-    server.kill_workers()
-    server.listener.close()
+def start_server(request, engine, settings):
+    def start():
+        server = ServerProcess(settings)
+        request.addfinalizer(server.kill_workers)
+        return server
+
+    return start
 
 
 @pytest.fixture
-def create_device(server, facility, create_member_client):
+def server(start_server):
+    return start_server()
+
+
+@pytest.fixture
+def http_client(server):
     with httpx.Client(
         base_url=server.url,
         timeout=TIMEOUT_SECONDS,
         trust_env=False,
         limits=httpx.Limits(max_keepalive_connections=0),
     ) as client:
-        yield lambda: SyncDevice(replace(create_member_client(facility, Role.OWNER), client=client))
+        yield client
+
+
+@pytest.fixture
+def create_device(http_client, facility, create_member_client):
+    def create():
+        return SyncDevice(replace(create_member_client(facility, Role.OWNER), client=http_client))
+
+    return create
 
 
 @pytest.fixture
@@ -97,7 +111,7 @@ def test_concurrent_dried_transitions_charge_once(writers, executor, lot_id):
 
 
 def test_push_interrupted_by_a_server_kill_is_applied_once_on_retry(
-    server, create_device, executor, engine, session, customer_id
+    server, start_server, http_client, create_device, executor, engine, session, customer_id
 ):
     device = create_device()
     items = build_paid_lot(customer_id)
@@ -109,7 +123,7 @@ def test_push_interrupted_by_a_server_kill_is_applied_once_on_retry(
     session.rollback()
     assert isinstance(interrupted_push.exception(), httpx.TransportError)
 
-    server.start_workers()
+    http_client.base_url = start_server().url
     device.apply_items(*items)
 
     assert device.pull_values("ledgerEntries", "amount") == ["1000.00", "-600.00"]
