@@ -53,7 +53,7 @@ class FakeGateway:
                 self._mode_by_phone[phone] = mode
             self._mode_changed.notify_all()
 
-    def _record_message(self, phone: str, text: str) -> None:
+    def record_message(self, phone: str, text: str) -> None:
         with self._mode_changed:
             self.call_count += 1
             self._mode_changed.wait_for(
@@ -72,7 +72,7 @@ class FakeSmsGateway(FakeGateway):
         self.messages: list[SmsMessage] = []
 
     def send_sms(self, message: SmsMessage) -> None:
-        self._record_message(message.phone, message.text)
+        self.record_message(message.phone, message.text)
         self.messages.append(message)
 
 
@@ -86,7 +86,7 @@ class FakeWhatsAppGateway(FakeGateway):
     def send_template(self, message: WhatsAppMessage) -> None:
         values = dict(zip(WHATSAPP_VARIABLE_NAMES[message.stage], message.parameters, strict=True))
         template = DEFAULT_TEMPLATES[message.language][message.stage]
-        self._record_message(message.phone, render_template(template, values))
+        self.record_message(message.phone, render_template(template, values))
         self.messages.append(message)
 
 
@@ -96,7 +96,7 @@ class FakePushTransport(FakeGateway, InboxPushTransport):
     channel = Channel.PUSH
 
     def send(self, member_id: str, title: str, body: str, *, session: Session, log_id: str) -> None:
-        self._record_message(session.get_one(Member, member_id).phone or member_id, body)
+        self.record_message(session.get_one(Member, member_id).phone or member_id, body)
         super().send(member_id, title, body, session=session, log_id=log_id)
 
 

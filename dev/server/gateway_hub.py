@@ -27,7 +27,7 @@ class GatewayHub:
         self.gateways.whatsapp.send_template(message)
 
     def record_push(self, phone: str, text: str) -> None:
-        self.gateways.push._record_message(phone, text)
+        self.gateways.push.record_message(phone, text)
 
     def list_messages(self, phone: str | None) -> list[RecordedMessage]:
         return [message for message in self.gateways.messages if phone in (None, message.to)]

@@ -20,6 +20,8 @@ from app.core.errors import ApiError, ErrorCode
 from app.core.settings import Settings
 from app.gateways.protocols import GatewayError, SmsMessage
 from app.models.account import OtpChallenge
+from app.models.enums import Channel
+from app.notifications.gateway_health import monitor_gateway
 
 OTP_LIFETIME_MINUTES = 10
 MAX_ATTEMPTS_PER_CODE = 5
@@ -103,7 +105,8 @@ def send_otp_code(
             f"It is valid for {OTP_LIFETIME_MINUTES} minutes. Do not share it."
         )
         try:
-            context.gateways.sms.send_sms(SmsMessage(phone, text, OTP_LIFETIME_MINUTES))
+            with monitor_gateway(context.engine, Channel.SMS):
+                context.gateways.sms.send_sms(SmsMessage(phone, text, OTP_LIFETIME_MINUTES))
         except GatewayError as error:
             logger.warning("SMS gateway refused a sign-in code: %s", error)
             for limit in get_phone_limits(settings, phone):

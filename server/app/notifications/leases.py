@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from sqlalchemy.orm import aliased
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col, func, select
 
 from app.core.clock import get_current_time
 from app.models.base import generate_id
@@ -17,16 +17,15 @@ from app.notifications.logs import LockedLog, lock_log
 LEASE_DURATION = timedelta(seconds=90)
 MAX_CANDIDATE_COUNT = 20
 
-# Built once: an alias costs more than the query, which every poll runs.
-EarlierLog = aliased(NotificationLog)
-HAS_EARLIER_QUEUED_LOG = (
-    select(EarlierLog.id)
+# Not NOT EXISTS, for which MySQL can choose a scan of the whole table. Built once, because
+# creating an alias costs more than running the query.
+SiblingLog = aliased(NotificationLog)
+FIRST_QUEUED_SEQUENCE_OF_LOT = (
+    select(func.min(SiblingLog.message_sequence))
     .where(
-        EarlierLog.lot_id == NotificationLog.lot_id,
-        EarlierLog.message_sequence < NotificationLog.message_sequence,
-        EarlierLog.status == NotificationStatus.QUEUED,
+        SiblingLog.lot_id == NotificationLog.lot_id, SiblingLog.status == NotificationStatus.QUEUED
     )
-    .exists()
+    .scalar_subquery()
 )
 
 
@@ -43,7 +42,7 @@ def find_due_log_ids(session: Session, channel: Channel) -> Sequence[str]:
         .where(
             NotificationLog.channel == channel,
             col(NotificationLog.due_at) <= get_current_time(),
-            ~HAS_EARLIER_QUEUED_LOG,
+            col(NotificationLog.message_sequence) == FIRST_QUEUED_SEQUENCE_OF_LOT,
         )
         .order_by(col(NotificationLog.due_at))
         .limit(MAX_CANDIDATE_COUNT)

@@ -3,12 +3,12 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 
-from sqlmodel import Session, select
+from sqlmodel import Session, col, delete, select
 
 from app.core.clock import get_current_time
 from app.models.enums import NotificationError, NotificationStatus
 from app.models.lot import Lot, StageEvent
-from app.models.notification import NotificationLog
+from app.models.notification import InboxMessage, NotificationLog
 from app.models.sync import FacilityCounter
 from app.sync.counter import lock_facility
 
@@ -34,8 +34,9 @@ def lock_log(session: Session, log_id: str) -> LockedLog | None:
     return None if log is None else LockedLog(session, counter, log)
 
 
-def find_newest_log(message_logs: Iterable[NotificationLog]) -> NotificationLog | None:
-    return max(message_logs, key=lambda log: log.delivery_index, default=None)
+def delete_inbox_messages(session: Session, logs: Iterable[NotificationLog]) -> None:
+    log_ids = [log.id for log in logs]
+    session.exec(delete(InboxMessage).where(col(InboxMessage.log_id).in_(log_ids)))
 
 
 def finish_log(

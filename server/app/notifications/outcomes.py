@@ -3,16 +3,16 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlmodel import col, delete, select
+from sqlmodel import col, select
 
 from app.core.clock import get_current_time
 from app.core.dependencies import AppContext
 from app.models.customer import Customer
 from app.models.enums import NotificationError, NotificationStatus
 from app.models.facility import Facility
-from app.models.notification import InboxMessage, NotificationLog
+from app.models.notification import NotificationLog
 from app.notifications.channels import ChannelSelector
-from app.notifications.logs import LockedLog, finish_log
+from app.notifications.logs import LockedLog, delete_inbox_messages, finish_log
 
 MAX_ATTEMPT_COUNT = 3
 # These would stop the next channel too.
@@ -62,8 +62,7 @@ def record_success(locked: LockedLog) -> None:
     if message_logs[-1] is not locked.log:
         locked.log.delivery_index = message_logs[-1].delivery_index + 1
     finish_log(locked.counter, locked.log)
-    log_ids = [log.id for log in message_logs]
-    locked.session.exec(delete(InboxMessage).where(col(InboxMessage.log_id).in_(log_ids)))
+    delete_inbox_messages(locked.session, message_logs)
 
 
 def record_confirmation(locked: LockedLog) -> None:

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session, select
 
 from app.core.clock import get_current_time
 from app.gateways.protocols import Gateways
@@ -11,10 +11,10 @@ from app.models.customer import Customer
 from app.models.enums import Channel, NotificationError, NotificationStatus, Stage, StageEventKind
 from app.models.facility import Facility
 from app.models.lot import Lot, StageEvent
-from app.models.notification import InboxMessage, NotificationLog
+from app.models.notification import NotificationLog
 from app.models.sync import FacilityCounter
 from app.notifications.channels import ChannelSelector, accepts_messages
-from app.notifications.logs import find_newest_log, finish_log
+from app.notifications.logs import delete_inbox_messages, finish_log
 from app.notifications.templates import render_message
 
 
@@ -49,7 +49,7 @@ class NotificationQueue:
 
         `message_logs` are the rows of one stage event. Channel and text are chosen afresh.
         """
-        newest_log = find_newest_log(message_logs)
+        newest_log = max(message_logs, key=lambda log: log.delivery_index, default=None)
         if newest_log is None or newest_log.status != NotificationStatus.FAILED:
             return None
         log = self._build_log(newest_log.stage_event_id, newest_log.stage, lot, customer)
@@ -85,22 +85,12 @@ class NotificationQueue:
         return log
 
 
-def scrub_customer_messages(
-    session: Session,
-    counter: FacilityCounter,
-    customer_id: str,
-    unsaved_logs: Iterable[NotificationLog] = (),
-) -> None:
-    """Erase the text of every message to `customer_id` and cancel the queued ones.
-
-    `unsaved_logs` are the transaction's rows, of any customer, that are not inserted yet.
-    """
-    is_customer_log = col(NotificationLog.customer_id) == customer_id
-    log_ids = select(NotificationLog.id).where(is_customer_log)
-    with session.no_autoflush:
-        logs = list(session.exec(select(NotificationLog).where(is_customer_log)))
-        session.exec(delete(InboxMessage).where(col(InboxMessage.log_id).in_(log_ids)))
-    logs += [log for log in unsaved_logs if log.customer_id == customer_id]
+def scrub_customer_messages(session: Session, counter: FacilityCounter, customer_id: str) -> None:
+    """Erase the text of every message to `customer_id` and cancel the queued ones."""
+    logs = session.exec(
+        select(NotificationLog).where(NotificationLog.customer_id == customer_id)
+    ).all()
+    delete_inbox_messages(session, logs)
     for log in logs:
         log.text = None
         if log.status == NotificationStatus.QUEUED:

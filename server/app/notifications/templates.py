@@ -17,7 +17,7 @@ DEFAULT_TEMPLATES = TypeAdapter(dict[Language, dict[Stage, str]]).validate_json(
 )
 
 VARIABLE_NAMES = ["name", "code", "stage", "rawKg", "dryKg"]
-VARIABLE_PATTERN = re.compile(r"\{(\w+)\}", re.ASCII)
+VARIABLE_PATTERN = re.compile(r"\{([^{}]*)\}")
 
 # The positional parameters of the approved WhatsApp templates. A change needs a new approval.
 WHATSAPP_VARIABLE_NAMES = {

@@ -12,9 +12,10 @@ from app.models.enums import Role
 from app.models.facility import Member
 from app.models.lot import Lot
 from app.models.photo import Photo
-from app.models.sync import FacilityCounter, Tombstone
+from app.models.sync import Tombstone
 from app.photos.storage import get_photo_path, write_file_atomically
 from app.sync.counter import lock_facility
+from app.sync.deletion import undelete_row
 
 
 def derive_photo_id(lot_id: str, content: bytes) -> str:
@@ -43,14 +44,6 @@ def reject_purged_rows(session: Session, facility_id: str, row_ids: list[str]) -
         )
 
 
-def restore_lot(session: Session, counter: FacilityCounter, lot: Lot) -> None:
-    for row in (session.get_one(Customer, lot.customer_id), lot):
-        if row.deleted:
-            row.deleted = False
-            row.deleted_at = None
-            counter.stamp_row(row)
-
-
 def save_photo(
     session: Session,
     *,
@@ -72,7 +65,8 @@ def save_photo(
 
     photo = session.get(Photo, photo_id)
     if photo is None:
-        restore_lot(session, counter, lot)
+        undelete_row(counter, session.get_one(Customer, lot.customer_id))
+        undelete_row(counter, lot)
         photo = Photo(
             id=photo_id,
             facility_id=facility_id,

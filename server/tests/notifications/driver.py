@@ -14,6 +14,7 @@ from app.notifications.queue import NotificationQueue
 from app.sync.counter import lock_facility
 
 PHONE = "+919000000163"
+OTHER_PHONE = "+919000000164"
 READY_TEXT = "Hello Ravi T., your cardamom lot L-0001 is ready for pickup. Dry weight 52 kg."
 
 

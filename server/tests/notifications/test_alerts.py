@@ -64,6 +64,16 @@ def test_operator_is_told_which_gateway_fails_and_why(driver, context, lot, sms_
     assert b"fake sms gateway is set to refuse" in email.get_payload(decode=True)
 
 
+def test_refused_sign_in_codes_raise_the_alert(client, context, sms_gateway, emails):
+    sms_gateway.set_mode(GatewayMode.REFUSE)
+    for _ in range(ALERT_FAILURE_COUNT):
+        client.post("/auth/code", json={"phone": "+919000000163"})
+
+    send_gateway_alert(context)
+
+    assert len(emails) == 1
+
+
 def test_few_failures_send_no_email(context, emails):
     record_failures(context, failure_count=ALERT_FAILURE_COUNT - 1)
 

@@ -3,21 +3,10 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
-from app.core.clock import get_current_time
-from app.models.enums import Channel, PreferredChannel, Stage, StageEventKind
+from app.models.enums import Channel, Stage
 from app.notifications.delivery import deliver_next_message
-from app.notifications.queue import scrub_customer_messages
-from app.sync.counter import lock_facility
 from dev.server.fake_gateways import GatewayMode, RecordedMessage
-from tests.notifications.driver import PHONE, READY_TEXT
-
-OTHER_PHONE = "+919000000164"
-
-
-def scrub_messages(session, customer):
-    session.expire_all()
-    scrub_customer_messages(session, lock_facility(session, customer.facility_id), customer.id)
-    session.commit()
+from tests.notifications.driver import OTHER_PHONE, PHONE, READY_TEXT
 
 
 def test_queued_message_reaches_the_gateway_once(driver, lot, gateways):
@@ -135,6 +124,15 @@ def test_message_goes_to_the_number_that_the_customer_has_now(driver, customer, 
     assert [message.to for message in gateways.messages] == [OTHER_PHONE]
 
 
+def test_no_sms_goes_outside_the_allowed_prefixes(driver, customer, lot):
+    driver.update_row(customer, phone="+447700900123")
+    driver.queue_message(lot)
+
+    driver.drain_queue()
+
+    assert driver.get_outcomes() == [("sms", "no_usable_channel")]
+
+
 def test_channel_that_was_switched_off_falls_back(driver, whatsapp_lot):
     driver.queue_message(whatsapp_lot)
     driver.enable_channels(Channel.SMS)
@@ -142,78 +140,6 @@ def test_channel_that_was_switched_off_falls_back(driver, whatsapp_lot):
     driver.drain_queue()
 
     assert driver.get_outcomes() == [("whatsapp", "no_usable_channel"), ("sms", "sent")]
-
-
-class TestCancellation:
-    @pytest.fixture(autouse=True)
-    def log(self, driver, whatsapp_lot):
-        return driver.queue_message(whatsapp_lot)
-
-    def assert_message_is_cancelled(self, driver):
-        driver.drain_queue()
-        assert driver.get_outcomes() == [("whatsapp", "cancelled")]
-        assert driver.context.gateways.messages == []
-
-    def test_deleting_the_lot_cancels_its_message(self, driver, lot):
-        driver.update_row(lot, deleted=True)
-
-        self.assert_message_is_cancelled(driver)
-
-    def test_moving_the_lot_to_another_customer_cancels_its_message(self, driver, lot):
-        driver.update_row(lot, customer_id=driver.create_customer(phone=OTHER_PHONE).id)
-
-        self.assert_message_is_cancelled(driver)
-
-    def test_rollback_cancels_the_undone_stages_message(self, driver, lot, log):
-        driver.create_event(
-            lot, Stage.DRIED, StageEventKind.ROLLBACK, undone_event_ids=[log.stage_event_id]
-        )
-
-        self.assert_message_is_cancelled(driver)
-
-    def test_choosing_no_channel_cancels_the_message(self, driver, customer):
-        driver.update_row(customer, preferred_channel=PreferredChannel.NONE)
-
-        self.assert_message_is_cancelled(driver)
-
-    def test_anonymising_cancels_the_message(self, driver, session, customer):
-        scrub_messages(session, customer)
-
-        self.assert_message_is_cancelled(driver)
-
-    def test_restore_cancels_a_message_from_the_backup(self, driver, session, facility):
-        lock_facility(session, facility.id).restored_at = get_current_time()
-        session.commit()
-
-        self.assert_message_is_cancelled(driver)
-
-
-class TestAnonymising:
-    def test_text_of_a_sent_message_is_erased(self, driver, session, customer, lot):
-        driver.queue_message(lot)
-        driver.drain_queue()
-
-        scrub_messages(session, customer)
-
-        assert [log.text for log in driver.get_logs()] == [None]
-
-    def test_inbox_is_emptied(self, driver, session, customer, lot, device):
-        driver.queue_message(lot)
-        driver.deliver_due_messages()
-
-        scrub_messages(session, customer)
-
-        assert device.get("/push/messages").json() == []
-
-    def test_push_in_flight_does_not_reach_the_inbox(
-        self, driver, session, customer, lot, device, gateways, block_gateway_call
-    ):
-        driver.queue_message(lot)
-
-        with block_gateway_call(gateways.push):
-            scrub_messages(session, customer)
-
-        assert device.get("/push/messages").json() == []
 
 
 class TestDailyLimit:

@@ -48,7 +48,7 @@ def serve_report_route(app, settings):
 
 
 def wait_for_text(kannel, phone, length):
-    wait_until(lambda: len(kannel.get_received_text(phone)) >= length, 10)
+    wait_until(lambda: len(kannel.get_received_text(phone)) >= length)
     return kannel.get_received_text(phone)
 
 
@@ -85,7 +85,7 @@ def test_delivery_report_confirms_the_message(driver, lot):
     driver.queue_message(lot)
 
     driver.drain_queue()
-    wait_until(lambda: driver.get_logs()[0].is_confirmed, 10)
+    wait_until(lambda: driver.get_logs()[0].is_confirmed)
 
     assert driver.get_outcomes() == [("sms", "sent")]
 
@@ -96,7 +96,7 @@ def test_unroutable_number_fails_the_message(driver, customer, lot):
     driver.queue_message(lot)
 
     driver.deliver_due_messages()
-    wait_until(lambda: driver.get_logs()[0].status == "failed", 10)
+    wait_until(lambda: driver.get_logs()[0].status == "failed")
 
     assert driver.get_outcomes() == [("sms", "undeliverable")]
 

@@ -9,7 +9,7 @@ from app.models.notification import InboxMessage, NotificationLog
 from app.notifications.delivery import deliver_next_message
 from app.notifications.jobs import purge_inbox
 from dev.server.fake_gateways import GatewayMode
-from tests.notifications.driver import READY_TEXT
+from tests.notifications.driver import OTHER_PHONE, READY_TEXT
 
 
 def acknowledge_message(device, message_id):
@@ -35,7 +35,7 @@ def message_id(driver, lot, device):
 
 @pytest.fixture
 def other_device(driver):
-    return driver.register_device(driver.create_customer(phone="+919000000164"))
+    return driver.register_device(driver.create_customer(phone=OTHER_PHONE))
 
 
 @pytest.mark.parametrize(
@@ -70,7 +70,7 @@ class TestRegistration:
 
     def test_device_of_the_previous_number_gets_nothing(self, driver, customer, lot, device):
         driver.queue_message(lot)
-        driver.update_row(customer, phone="+919000000164")
+        driver.update_row(customer, phone=OTHER_PHONE)
 
         driver.deliver_due_messages()
 

@@ -17,6 +17,7 @@ from app.notifications.templates import (
 )
 
 REPOSITORY_ROOT = Path(__file__).parents[3]
+WHATSAPP_PLACEHOLDERS = ["{{1}}", "{{2}}", "{{3}}", "{{4}}"]
 
 
 def test_app_has_the_same_default_templates():
@@ -31,6 +32,16 @@ def test_default_template_has_the_whatsapp_parameters_in_order(language, stage):
     variable_names = VARIABLE_PATTERN.findall(DEFAULT_TEMPLATES[language][stage])
 
     assert variable_names == WHATSAPP_VARIABLE_NAMES[stage]
+
+
+@pytest.mark.parametrize("language", Language)
+@pytest.mark.parametrize("stage", sorted(NOTIFYING_STAGES))
+def test_docs_list_the_whatsapp_template_to_register(language, stage):
+    placeholders = dict(zip(WHATSAPP_VARIABLE_NAMES[stage], WHATSAPP_PLACEHOLDERS, strict=False))
+
+    body = render_template(DEFAULT_TEMPLATES[language][stage], placeholders)
+
+    assert body in (REPOSITORY_ROOT / "docs/notifications.md").read_text(encoding="utf-8")
 
 
 def test_english_defaults_need_no_unicode_sms():
@@ -59,9 +70,10 @@ def test_validation_accepts_every_variable():
     assert validate_templates(templates) == templates
 
 
-def test_validation_names_an_unknown_variable():
-    with pytest.raises(ValueError, match="balance"):
-        validate_templates({Stage.READY: "You owe {balance}"})
+@pytest.mark.parametrize("variable_name", ["balance", "Name", " name ", "പേര്"])
+def test_validation_names_an_unknown_variable(variable_name):
+    with pytest.raises(ValueError, match=variable_name):
+        validate_templates({Stage.READY: "Hello {" + variable_name + "}"})
 
 
 def test_validation_rejects_a_stage_without_a_message():

@@ -1,7 +1,8 @@
+import struct
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image, ImageCms
+from PIL import ExifTags, Image, ImageCms, TiffTags
 
 from app.photos.images import InvalidImageError, sanitize_image
 from tests.photos.builders import build_image
@@ -32,6 +33,22 @@ def test_orientation_is_applied_to_the_pixels():
     exif[ExifTags.Base.Orientation] = 6
 
     assert open_sanitized_image(build_image(size=(40, 20), exif=exif)).size == (20, 40)
+
+
+@pytest.mark.parametrize(
+    ("empty_tag", "expected_size"),
+    [(ExifTags.Base.ResolutionUnit, (20, 40)), (ExifTags.Base.Orientation, (40, 20))],
+)
+def test_photo_with_an_empty_exif_tag_is_accepted(empty_tag, expected_size):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.ResolutionUnit: 2})
+    entry_with_one_value = struct.pack(">HHL", empty_tag, TiffTags.SHORT, 1)
+    entry_without_values = struct.pack(">HHL", empty_tag, TiffTags.SHORT, 0)
+    malformed_exif = exif.tobytes().replace(entry_with_one_value, entry_without_values)
+
+    image = open_sanitized_image(build_image(size=(40, 20), exif=malformed_exif))
+
+    assert image.size == expected_size
 
 
 def test_colour_profile_is_kept():
