@@ -17,11 +17,12 @@ from app.notifications.logs import LockedLog, lock_log
 LEASE_DURATION = timedelta(seconds=90)
 MAX_CANDIDATE_COUNT = 20
 
-# Not NOT EXISTS, for which MySQL can choose a scan of the whole table. Built once, because
-# creating an alias costs more than running the query.
+# Built once, because creating an alias costs more than running the query.
 SiblingLog = aliased(NotificationLog)
 FIRST_QUEUED_SEQUENCE_OF_LOT = (
     select(func.min(SiblingLog.message_sequence))
+    # After a bulk load, such as a restore, MySQL would scan the table for each due row.
+    .with_hint(SiblingLog, "FORCE INDEX (ix_notification_logs_lot_id)")
     .where(
         SiblingLog.lot_id == NotificationLog.lot_id, SiblingLog.status == NotificationStatus.QUEUED
     )

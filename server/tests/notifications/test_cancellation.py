@@ -1,4 +1,3 @@
-
 import pytest
 
 from app.core.clock import get_current_time
