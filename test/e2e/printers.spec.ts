@@ -1,12 +1,9 @@
 import {BLUETOOTH_PRINTER, WIFI_PRINTER} from '../support/printers';
 import {expect, test} from './support/fixtures';
+import {getButton} from './support/lotActions';
 import {savePrinters, waitForPrintedLines} from './support/printing';
 
 const NOT_REACHABLE = 'Printer not reachable – retry or choose another.';
-
-function getButton(scope, name) {
-  return scope.getByRole('button', {name, exact: true});
-}
 
 function getCard(page, name) {
   return page.getByRole('group', {name});

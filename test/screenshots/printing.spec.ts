@@ -1,11 +1,8 @@
 import {test} from '../e2e/support/fixtures';
-import {savePrinters} from '../e2e/support/printing';
+import {getButton} from '../e2e/support/lotActions';
+import {openStatementSheet, savePrinters} from '../e2e/support/printing';
 import {BLUETOOTH_PRINTER, WIFI_PRINTER} from '../support/printers';
 import {captureState} from './support/captureState';
-
-function clickButton(scope, name) {
-  return scope.getByRole('button', {name, exact: true}).click();
-}
 
 async function captureWhenVisible(page, text, stateName) {
   await page.getByText(text).first().waitFor();
@@ -18,13 +15,13 @@ test('adding a printer', async ({page, device, facility}) => {
   await captureWhenVisible(page, 'No printer yet', 'printers-empty');
 
   await device.setSwitches({bluetoothAvailability: 'denied'});
-  await clickButton(page, 'Add printer');
+  await getButton(page, 'Add printer').click();
   await captureWhenVisible(page, 'only Wi-Fi', 'printer-form-denied');
-  await clickButton(page, 'Close');
+  await getButton(page, 'Close').click();
 
   await device.setSwitches({bluetoothAvailability: 'poweredOff'});
-  await clickButton(page, 'Add printer');
-  await clickButton(page, 'Save printer');
+  await getButton(page, 'Add printer').click();
+  await getButton(page, 'Save printer').click();
   await captureWhenVisible(page, 'Enter four', 'printer-form-invalid');
 
   await page.getByRole('radio', {name: 'Bluetooth'}).click();
@@ -34,11 +31,11 @@ test('adding a printer', async ({page, device, facility}) => {
     bluetoothAvailability: 'available',
     printerMode: 'unreachable',
   });
-  await clickButton(page, 'Scan again');
+  await getButton(page, 'Scan again').click();
   await captureWhenVisible(page, 'No printer found', 'printer-scan-empty');
 
   await device.setSwitches({printerMode: 'ready'});
-  await clickButton(page, 'Scan again');
+  await getButton(page, 'Scan again').click();
   await page.getByRole('radio', {name: 'MTP-58'}).click();
   await captureState(page, 'printer-scan');
 });
@@ -51,21 +48,31 @@ test('saved printers', async ({page, device, facility}) => {
   await captureWhenVisible(page, 'Weighing shed', 'printers');
 
   await device.setSwitches({printerMode: 'unresponsive'});
-  await clickButton(card, 'Test print');
+  await getButton(card, 'Test print').click();
   await captureState(page, 'print-progress');
   await captureWhenVisible(page, 'Printer not reachable', 'print-unreachable');
 
   await device.setSwitches({printerMode: 'outOfPaper'});
-  await clickButton(page, 'Retry');
+  await getButton(page, 'Retry').click();
   await captureWhenVisible(page, 'out of paper', 'print-out-of-paper');
 
-  await clickButton(page, 'Choose another');
+  await getButton(page, 'Choose another').click();
   await captureWhenVisible(page, 'Choose a printer', 'print-choose-printer');
   await page.keyboard.press('Escape');
 
-  await clickButton(card, 'Edit');
+  await getButton(card, 'Edit').click();
   await captureWhenVisible(page, 'Edit printer', 'printer-form-edit');
 
-  await clickButton(page, 'Remove printer');
+  await getButton(page, 'Remove printer').click();
   await captureWhenVisible(page, 'Remove Counter?', 'printer-remove');
+});
+
+test('printing a statement', async ({page, device, facility}) => {
+  await facility.addLot({stage: 'dried'});
+  await device.signIn(facility.owner);
+  await openStatementSheet(device);
+  await captureWhenVisible(page, 'Brought forward', 'statement-sheet');
+
+  await getButton(page, 'Print').click();
+  await captureWhenVisible(page, 'No printer yet', 'print-no-printer');
 });

@@ -12,6 +12,7 @@ import {Button} from '../controls/Button';
 import {DateRangePicker} from '../dates/DateRangePicker';
 import {getBalanceColor} from '../display/AmountText';
 import {ErrorNotice} from '../display/Notice';
+import {Text} from '../display/Text';
 import {SummaryRow} from '../lists/SummaryRow';
 import {BottomSheet} from '../overlays/BottomSheet';
 import type {OverlayProps} from '../overlays/SlidingModal';
@@ -34,10 +35,7 @@ function StatementSummary({
 
   return (
     <>
-      <SummaryRow
-        label={t('statementSheet.dates')}
-        value={formatDateRange(range)}
-      />
+      <Text variant="heading">{formatDateRange(range)}</Text>
       <SummaryRow
         label={t('statementSheet.entryCount')}
         value={statement ? formatCount(statement.lines.length) : MISSING_VALUE}

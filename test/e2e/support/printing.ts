@@ -27,3 +27,10 @@ export async function waitForPrintedLines(device: Device): Promise<string[]> {
   const [printout] = await device.getPrintouts();
   return getPrintedLines(printout!);
 }
+
+/** Opens the sheet for the facility's only customer who owes money. */
+export async function openStatementSheet(device: Device): Promise<void> {
+  await device.openDrawerItem('Customers');
+  await device.page.getByText('Owes', {exact: true}).click();
+  await device.page.getByRole('button', {name: 'Print statement'}).click();
+}

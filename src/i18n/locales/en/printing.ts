@@ -15,8 +15,8 @@ export const printing = {
     emptyMessage:
       'Add a Wi-Fi or Bluetooth receipt printer to print slips and statements.',
     default: 'Default',
-    wifiSummary: 'Wi-Fi · {{address}} · {{widthMm}} mm',
-    bluetoothSummary: 'Bluetooth · {{widthMm}} mm',
+    wifiSummary: 'Wi-Fi · {{address}} · {{widthMm}}\u00a0mm',
+    bluetoothSummary: 'Bluetooth · {{widthMm}}\u00a0mm',
     madeDefault: '{{name}} is now the default printer',
   },
   form: {
@@ -24,7 +24,7 @@ export const printing = {
     connection: 'Connection',
     address: 'IP address',
     addressHint:
-      'To print the address, switch the printer on while you hold its Feed button.',
+      'Many printers print their address if you hold Feed while you switch them on.',
     addressInvalid: 'Enter four numbers with dots, like 192.168.1.50.',
     port: 'Port',
     portHint: 'Most printers use 9100.',
@@ -103,7 +103,6 @@ export const printing = {
   },
   statementSheet: {
     title: 'Print statement',
-    dates: 'Dates',
     entryCount: 'Entries',
   },
   documents: {
