@@ -106,13 +106,20 @@ export async function chooseLotOption(
   await getButton(page.getByRole('dialog'), label).click();
 }
 
+/** Uses touch events, because Chromium ends a mouse drag with a click on the row. */
 export async function swipeLeft(row: Locator): Promise<void> {
-  const {mouse} = row.page();
+  const devTools = await row.page().context().newCDPSession(row.page());
   const {x, y, width, height} = (await row.boundingBox())!;
-  await mouse.move(x + width - 20, y + height - 6);
-  await mouse.down();
-  await mouse.move(x + width - 190, y + height - 6, {steps: 8});
-  await mouse.up();
+  for (let distance = 0; distance <= 180; distance += 20) {
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: distance === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{x: x + width - 40 - distance, y: y + height / 2}],
+    });
+  }
+  await devTools.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
 }
 
 /** Starts counting taps on `page`, and returns a function that reads the count. */
