@@ -6,6 +6,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
+import {startPostSyncTasks} from '../services/session/postSyncTasks';
 import type {Workspace} from '../services/session/workspace';
 import {startSyncTriggers} from '../services/sync/syncTriggers';
 
@@ -37,6 +38,7 @@ export function WorkspaceProvider({
 }) {
   const [queryClient] = useState(createQueryClient);
 
+  useEffect(() => startPostSyncTasks(workspace), [workspace]);
   useEffect(() => startSyncTriggers(workspace), [workspace]);
 
   useEffect(

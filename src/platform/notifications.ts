@@ -18,6 +18,13 @@ function isAuthorized(settings: NotificationSettings): boolean {
   return settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
+async function canDisplayNotifications(): Promise<boolean> {
+  return (
+    isAuthorized(await notifee.getNotificationSettings()) &&
+    !(await notifee.isChannelBlocked(CHANNEL_ID))
+  );
+}
+
 /** Android renders a notification's text as HTML. */
 function encodeText(text: string): string {
   return Platform.OS === 'android'
@@ -38,10 +45,7 @@ async function displayNotification({
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });
-  if (
-    !isAuthorized(await notifee.getNotificationSettings()) ||
-    (await notifee.isChannelBlocked(CHANNEL_ID))
-  ) {
+  if (!(await canDisplayNotifications())) {
     return false;
   }
   await notifee.displayNotification({
@@ -110,6 +114,10 @@ export function createNotifications(): Notifications {
   return {
     displayNotification,
     subscribeToTaps: listenForTaps(),
+    // Android reports a permission that was never requested as denied.
+    async getPermissionStatus() {
+      return (await canDisplayNotifications()) ? 'granted' : 'denied';
+    },
     async requestPermission() {
       const settings = await notifee.requestPermission();
       return isAuthorized(settings) ? 'granted' : 'denied';

@@ -121,6 +121,8 @@ export interface LocalNotification {
 }
 
 export interface Notifications {
+  /** `granted` only if the system would show a notification now. It never prompts. */
+  getPermissionStatus(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /** Resolves to false if the system would not show it. */
   displayNotification(notification: LocalNotification): Promise<boolean>;

@@ -1,4 +1,8 @@
-import type {LocalNotification, Notifications} from '../../src/types/platform';
+import type {
+  LocalNotification,
+  Notifications,
+  Unsubscribe,
+} from '../../src/types/platform';
 import {Emitter} from '../../src/utils/Emitter';
 import {FakePermission} from './FakePermission';
 
@@ -6,12 +10,23 @@ export class FakeNotifications extends FakePermission implements Notifications {
   readonly displayedNotifications: LocalNotification[] = [];
   readonly displayEvents = new Emitter<LocalNotification>();
 
-  private readonly taps = new Emitter<string>();
+  private tapListener: ((lotId: string) => void) | null = null;
+  private pendingLotId: string | null = null;
 
-  readonly subscribeToTaps = this.taps.subscribe;
+  subscribeToTaps(listener: (lotId: string) => void): Unsubscribe {
+    this.tapListener = listener;
+    if (this.pendingLotId !== null) {
+      this.tapNotification(this.pendingLotId);
+    }
+    return () => {
+      this.tapListener = null;
+    };
+  }
 
+  /** A tap before the app subscribes is kept, as the one that launches the app is. */
   tapNotification(lotId: string): void {
-    this.taps.emit(lotId);
+    this.pendingLotId = this.tapListener ? null : lotId;
+    this.tapListener?.(lotId);
   }
 
   async displayNotification(notification: LocalNotification): Promise<boolean> {

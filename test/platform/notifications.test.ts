@@ -57,6 +57,20 @@ test.each([
   expect(await notifications.requestPermission()).toBe(expectedStatus);
 });
 
+test.each([
+  ['granted', AuthorizationStatus.AUTHORIZED, false],
+  ['denied', AuthorizationStatus.DENIED, false],
+  ['denied', AuthorizationStatus.AUTHORIZED, true],
+])(
+  'the status is %s for authorizationStatus=%d and isChannelBlocked=%s',
+  async (expectedStatus, authorizationStatus, isChannelBlocked) => {
+    notifee.getNotificationSettings.mockResolvedValue({authorizationStatus});
+    notifee.isChannelBlocked.mockResolvedValue(isChannelBlocked);
+
+    expect(await notifications.getPermissionStatus()).toBe(expectedStatus);
+  },
+);
+
 test('displays a notification that carries its lot', async () => {
   expect(await notifications.displayNotification(NOTIFICATION)).toBe(true);
   expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({

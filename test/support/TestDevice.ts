@@ -4,17 +4,21 @@ import {
   selectEntities,
 } from '../../src/services/database/entityTables';
 import {IS_UNSYNCED, selectItems} from '../../src/services/outbox/outboxTable';
+import {listLotPhotos} from '../../src/services/photos/photoQueries';
+import {addPhoto} from '../../src/services/photos/photoRepository';
 import {createCustomer} from '../../src/services/repositories/customerRepository';
 import {recordPayment} from '../../src/services/repositories/ledgerRepository';
 import {createLot} from '../../src/services/repositories/lotRepository';
 import {advanceLots} from '../../src/services/repositories/stageEventRepository';
 import {SessionManager} from '../../src/services/session/SessionManager';
+import {runPostSyncTasks} from '../../src/services/session/postSyncTasks';
 import type {SyncTable} from '../../src/types/api';
 import type {Stage} from '../../src/types/entities';
 import {
   createFakePlatform,
   type FakePlatform,
 } from '../fakes/createFakePlatform';
+import {SAMPLE_PHOTO_URI} from '../fakes/samplePhoto';
 import {signInWithCode} from './devServer';
 import {generatePhone} from './TestFacility';
 
@@ -62,6 +66,12 @@ export class TestDevice {
     if (!(await sync.requestSync())) {
       throw new Error(`Sync failed: ${sync.state.getState().errorCode}`);
     }
+  }
+
+  /** Syncs, then uploads photos, prunes their files and displays pushes, as the app does. */
+  async runSyncAndTasks() {
+    await this.runSync();
+    await runPostSyncTasks(this.workspace);
   }
 
   listRows<Table extends SyncTable>(table: Table) {
@@ -112,6 +122,14 @@ export class TestDevice {
     return advanceLots(this.workspace, [
       {eventId: randomUUID(), lotId, stage, weightGrams},
     ]);
+  }
+
+  addPhoto(lotId: string) {
+    return addPhoto(this.workspace, lotId, SAMPLE_PHOTO_URI);
+  }
+
+  listPhotos(lotId: string) {
+    return listLotPhotos(this.workspace.database, lotId);
   }
 
   async takePayment(

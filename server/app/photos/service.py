@@ -65,8 +65,10 @@ def save_photo(
 
     photo = session.get(Photo, photo_id)
     if photo is None:
-        undelete_row(counter, session.get_one(Customer, lot.customer_id))
-        undelete_row(counter, lot)
+        # Uploads lag behind pushes, so a photo can arrive after a deletion that covered it.
+        if taken_at >= lot.updated_at:
+            undelete_row(counter, session.get_one(Customer, lot.customer_id))
+            undelete_row(counter, lot)
         photo = Photo(
             id=photo_id,
             facility_id=facility_id,

@@ -125,6 +125,16 @@ class TestUpload:
         session.expire_all()
         assert (lot.deleted, customer.deleted) == (False, False)
 
+    def test_lot_deleted_after_the_photo_was_taken_stays_deleted(
+        self, staff, session, lot, delete_row
+    ):
+        delete_row(lot)
+
+        upload_photo(staff, lot.id, takenAt="2025-01-07T10:00:00.000Z").raise_for_status()
+
+        session.refresh(lot)
+        assert lot.deleted
+
     def test_full_disk_leaves_no_row_and_no_file(self, staff, lot, session, settings, monkeypatch):
         def raise_disk_full(descriptor):
             raise OSError(errno.ENOSPC, "No space left on device")

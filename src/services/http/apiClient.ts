@@ -1,10 +1,17 @@
 import type {AxiosRequestConfig, Method} from 'axios';
-import type {ApiSchemas, PullResponse, PushRequest} from '../../types/api';
+import type {
+  ApiSchemas,
+  PullResponse,
+  PushRequest,
+  ServerRow,
+} from '../../types/api';
 import type {Membership} from '../../types/session';
 import {createHttpClient, type HttpClientOptions} from './httpClient';
 
 /** A full page or batch on a 2G connection. */
 const TRANSFER_TIMEOUT_MS = 60_000;
+/** A photo of 2 megapixels on a 2G connection. */
+const UPLOAD_TIMEOUT_MS = 180_000;
 
 type SessionResponse = ApiSchemas['SessionResponse'];
 type StaffMember = ApiSchemas['StaffMember'];
@@ -63,6 +70,26 @@ export function createApiClient(options: HttpClientOptions) {
           params: {since},
           timeout: TRANSFER_TIMEOUT_MS,
         }),
+    },
+    photos: {
+      uploadPhoto: (data: FormData, signal?: AbortSignal) =>
+        sendRequest<ServerRow<'photos'>>('POST', '/photos', {
+          data,
+          signal,
+          timeout: UPLOAD_TIMEOUT_MS,
+        }),
+    },
+    push: {
+      createRegistration: (data: ApiSchemas['PushRegistrationRequest']) =>
+        sendRequest('POST', '/push/registrations', {data}),
+      deleteRegistration: () => sendRequest('DELETE', '/push/registrations'),
+      listMessages: () =>
+        sendRequest<ApiSchemas['PushMessage'][]>('GET', '/push/messages'),
+      acknowledgeMessage: (messageId: string) =>
+        sendRequest('POST', `/push/messages/${messageId}/acknowledgement`),
+    },
+    server: {
+      checkHealth: () => sendRequest('GET', '/health'),
     },
   };
 }

@@ -5,22 +5,27 @@ import {Database} from '../database/Database';
 import {migrateDatabase} from '../database/migrations';
 import {Outbox} from '../outbox/Outbox';
 import {countUnsyncedItems} from '../outbox/outboxTable';
+import {PhotoDirectory} from '../photos/PhotoDirectory';
+import {pruneFiles} from '../photos/pruneFiles';
 import {eraseFacilityData} from '../sync/resetLocalData';
 
 /**
  * Names the membership's files. It avoids the member id, which changes if a server restore loses
  * the invite: the person who is invited again must still find their unsynced work.
  */
-export function getStorageKey({
-  facilityId,
-  phone,
-  customerId,
-}: Membership): string {
+function getStorageKey({facilityId, phone, customerId}: Membership): string {
   return createNamedUuid(`${phone}/${customerId ?? ''}`, facilityId);
 }
 
 function getDatabaseFileName(membership: Membership): string {
   return `elakka-${getStorageKey(membership)}.db`;
+}
+
+export function getPhotoDirectory(
+  platform: Platform,
+  membership: Membership,
+): PhotoDirectory {
+  return new PhotoDirectory(platform.photoFiles, getStorageKey(membership));
 }
 
 export async function openMembershipDatabase(
@@ -45,6 +50,9 @@ export async function eraseMembershipData(
 ): Promise<void> {
   const {database} = await openMembershipDatabase(platform, membership);
   try {
+    await pruneFiles(getPhotoDirectory(platform, membership), database, {
+      maxByteCount: 0,
+    });
     const {pendingCount, failedCount} = await countUnsyncedItems(database);
     if (pendingCount + failedCount > 0) {
       return await eraseFacilityData(new Outbox(database, membership.id));

@@ -7,8 +7,12 @@ import type {AppErrorCode} from '../AppError';
 import type {Database} from '../database/Database';
 import {createApiClient, type ApiClient} from '../http/apiClient';
 import {Outbox} from '../outbox/Outbox';
+import {PhotoCache} from '../photos/PhotoCache';
+import {PhotoUploader} from '../photos/PhotoUploader';
+import {PushInbox} from '../push/PushInbox';
 import {SyncService} from '../sync/SyncService';
 import {loadFacilityProfile, type FacilityProfile} from './facilityProfile';
+import {getPhotoDirectory} from './membershipDatabase';
 
 /** The services of one signed-in membership. */
 export interface Workspace {
@@ -18,6 +22,10 @@ export interface Workspace {
   api: ApiClient;
   outbox: Outbox;
   sync: SyncService;
+  photoCache: PhotoCache;
+  photoUploader: PhotoUploader;
+  /** Null unless the member is a customer. */
+  pushInbox: PushInbox | null;
   profile: Store<FacilityProfile | null>;
   close(): Promise<void>;
 }
@@ -55,6 +63,11 @@ export async function openWorkspace({
   });
   const outbox = new Outbox(database, session.member.id);
   const sync = new SyncService(outbox, api);
+  const photoDirectory = getPhotoDirectory(platform, session.member);
+  const photoCache = new PhotoCache(photoDirectory, database, session);
+  const photoUploader = new PhotoUploader(outbox, api, photoDirectory);
+  const pushInbox =
+    session.member.role === 'customer' ? new PushInbox(platform, api) : null;
   const profile = new Store<FacilityProfile | null>(null);
 
   const storeRefresher = new CoalescingRunner(async () => {
@@ -68,15 +81,33 @@ export async function openWorkspace({
   });
   await storeRefresher.requestRun();
   const stopRefreshing = database.changes.subscribe(() => {
+    // The server changes a notification log with each push, so a pull announces it.
+    pushInbox?.markStale();
     // A failed read keeps the last values; the screens' own queries report the failure.
     storeRefresher.requestRun().catch(() => undefined);
   });
 
   async function close(): Promise<void> {
     stopRefreshing();
-    await sync.waitUntilIdle();
+    await Promise.all([
+      sync.waitUntilIdle(),
+      photoUploader.close(),
+      photoCache.close(),
+    ]);
     await database.close();
   }
 
-  return {platform, session, database, api, outbox, sync, profile, close};
+  return {
+    platform,
+    session,
+    database,
+    api,
+    outbox,
+    sync,
+    photoCache,
+    photoUploader,
+    pushInbox,
+    profile,
+    close,
+  };
 }

@@ -15,6 +15,7 @@ import {photos} from './photos';
 import {pickup} from './pickup';
 import {portal} from './portal';
 import {printing} from './printing';
+import {push} from './push';
 import {reports} from './reports';
 import {settings} from './settings';
 import {staff} from './staff';
@@ -37,6 +38,7 @@ export const en = {
   pickup,
   portal,
   printing,
+  push,
   reports,
   settings,
   staff,
