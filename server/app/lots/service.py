@@ -9,16 +9,19 @@ from app.customers.service import resolve_customer
 from app.ledger.charges import reconcile_lot_charge
 from app.lots.codes import assign_next_code, reserve_code
 from app.lots.rules import derive_lot_state
+from app.models.enums import SyncTable
 from app.models.lot import Lot, StageEvent
 from app.models.photo import Photo
+from app.models.sync import Tombstone
 from app.sync.batch import PushBatch
 from app.sync.deletion import mark_deleted, merge_deletion, undelete_row
 from app.sync.item_errors import ItemRejectedError
 from app.sync.merge import get_carried_fields, select_winning_fields, write_fields
+from app.sync.payloads import LotPayload
 from app.sync.schemas import LotItem, PhotoItem
 from app.sync.tombstones import create_tombstone
 
-# A lot's codes are fixed at its creation.
+# A lot's codes are set at its creation and are not merged like its other fields.
 CODE_FIELDS = {"code", "alternate_code", "assign_code"}
 
 
@@ -68,6 +71,12 @@ def create_lot(batch: PushBatch, item: LotItem, created_at: datetime) -> None:
     batch.rows.used_lot_codes.add(code)
 
 
+def is_alternate_code_cleared(payload: LotPayload) -> bool:
+    """A device clears a suffixed code that it never showed. A repeated creation clears nothing."""
+    is_carried = "alternate_code" in payload.model_fields_set
+    return is_carried and payload.alternate_code is None and payload.code is None
+
+
 def edit_lot(batch: PushBatch, item: LotItem, lot: Lot, edited_at: datetime) -> None:
     carried_fields = get_carried_fields(item.payload, exclude=CODE_FIELDS)
     fields = select_winning_fields(lot, carried_fields, edited_at)
@@ -79,6 +88,8 @@ def edit_lot(batch: PushBatch, item: LotItem, lot: Lot, edited_at: datetime) -> 
     if is_moved:
         resolve_customer(batch, fields["customer_id"])
         move_lot_out_of_scope(batch, lot)
+    if is_alternate_code_cleared(item.payload):
+        lot.alternate_code = None
     is_latest_change = edited_at >= lot.updated_at
     write_fields(lot, fields, edited_at)
     if is_latest_change:
@@ -123,6 +134,17 @@ def refresh_lot(batch: PushBatch, lot: Lot, changed_at: datetime) -> None:
 def apply_photo_item(batch: PushBatch, item: PhotoItem) -> None:
     """Delete a lot's photo, the only change that a push can make to one."""
     photo = batch.rows.photos.find_target(item.row_id)
-    if photo is None:
-        raise batch.create_missing_row_error(item.row_id)
-    mark_deleted(batch.counter, photo)
+    if photo is not None:
+        mark_deleted(batch.counter, photo)
+        return
+    # The photo was deleted before its upload finished. The tombstone refuses a late upload.
+    batch.insert_row(
+        Tombstone(
+            facility_id=batch.facility.id,
+            table=SyncTable.PHOTOS,
+            row_id=item.row_id,
+            customer_id=None,
+            is_purged=True,
+        )
+    )
+    batch.rows.purged_ids.add(item.row_id)

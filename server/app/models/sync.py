@@ -45,8 +45,8 @@ class Tombstone(FacilityScopedModel, table=True):
 
     table: SyncTable = Field(sa_type=create_enum_type(SyncTable))
     row_id: str = Field(sa_type=IdType, index=True)
-    # The customer whose devices held the row.
-    customer_id: str = Field(sa_type=IdType)
+    # The customer whose devices held the row. Null for a photo that was never uploaded.
+    customer_id: str | None = Field(sa_type=IdType)
     # False when the row still exists, so owners and staff keep it.
     is_purged: bool
     # Set for a lot, so that its code is never reused.

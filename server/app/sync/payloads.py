@@ -92,7 +92,9 @@ class LotPayload(EditPayload):
     non_nullable_fields: ClassVar[set[str]] = {"code", "customer_id", "raw_kg"}
 
     code: LotCode | None = None
-    alternate_code: LotCode | None = Field(default=None, description="Read only in a replay.")
+    alternate_code: LotCode | None = Field(
+        default=None, description="A value is read only in a replay. Null in an edit clears it."
+    )
     assign_code: bool = Field(
         default=False, description="Replace `code` with the facility's next plain code."
     )

@@ -198,7 +198,7 @@ def upgrade() -> None:
         sa.Column(
             "customer_id",
             mysql.CHAR(charset="ascii", collation="ascii_bin", length=36),
-            nullable=False,
+            nullable=True,
         ),
         sa.Column("is_purged", sa.Boolean(), nullable=False),
         sa.Column("lot_code", sa.String(16), nullable=True),

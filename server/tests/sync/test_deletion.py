@@ -1,5 +1,6 @@
 import pytest
 
+from app.models.base import generate_id
 from tests.fixtures.sync_items import (
     build_delete,
     build_edit,
@@ -23,6 +24,12 @@ def test_photo_is_marked_deleted(owner_device, lot_photo):
     owner_device.apply_items(build_delete("photos", lot_photo.id))
 
     assert owner_device.pull_values("photos", "deleted") == [True]
+
+
+def test_photo_deleted_before_its_upload_leaves_a_tombstone(owner_device):
+    photo_id = owner_device.apply_items(build_delete("photos", generate_id()))
+
+    assert owner_device.pull_page()["tombstones"] == [{"table": "photos", "rowId": photo_id}]
 
 
 def test_lot_with_ledger_entries_cannot_be_deleted(owner_device, lot_id, dried_event_id):

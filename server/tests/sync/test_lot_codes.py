@@ -74,3 +74,12 @@ def test_another_facility_can_use_the_same_code(push_lot, other_owner_device):
     other_owner_device.apply_items(customer, build_lot(customer["rowId"], code="L-0142-B"))
 
     assert push_lot(code="L-0142-B") == ("L-0142-B", None)
+
+
+@pytest.mark.parametrize(("fields", "expected"), [({}, None), ({"code": "L-0001-B"}, "L-0001-B")])
+def test_only_an_edit_clears_the_alternate_code(owner_device, customer_id, fields, expected):
+    lot_id = owner_device.apply_items(build_lot(customer_id, code="L-0001-B", assignCode=True))
+
+    owner_device.apply_items(build_edit("lots", lot_id, alternateCode=None, **fields))
+
+    assert owner_device.pull_values("lots", "alternateCode") == [expected]

@@ -107,7 +107,6 @@ def test_rejection_carries_the_row_as_it_is_after_the_batch(owner_device, lot_id
         build_edit("customers", generate_id(), notes="Pays weekly"),
         build_delete("lots", generate_id()),
         build_delete("customers", generate_id()),
-        build_delete("photos", generate_id()),
     ],
 )
 def test_item_that_needs_a_missing_row_is_blocked(owner_device, item):
