@@ -9,10 +9,13 @@ import {
   useWarningGuard,
   type FormWarning,
 } from '../../components';
+import {DraftPhotosField} from '../../components/photos/DraftPhotosField';
+import {useUnsavedPhotoToast} from '../../components/photos/useUnsavedPhotoToast';
 import {usePlatform} from '../../context/PlatformContext';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useWriteMutation} from '../../hooks/useWriteMutation';
 import {findSimilarLot} from '../../services/database/queries/lots';
+import {addPhotos} from '../../services/photos/photoRepository';
 import {
   createLot,
   type LotFields,
@@ -40,11 +43,15 @@ export function NewLotForm({
   const {device} = usePlatform();
   const {formatKilograms, formatTime} = useFormatters();
   const [lotId] = useState(generateId);
+  const [photoUris, setPhotoUris] = useState<string[]>([]);
+  const reportUnsavedPhotos = useUnsavedPhotoToast();
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(newLotSchema),
     defaultValues: {customerId, rawGrams: '', bagCount: '', gradeNote: ''},
   });
-  const {discardSheet} = useDiscardGuard(formState.isDirty);
+  const {discardSheet} = useDiscardGuard(
+    formState.isDirty || photoUris.length > 0,
+  );
   const {guardSave, warningSheet} = useWarningGuard();
 
   function describeDuplicate(lot: Lot): FormWarning {
@@ -59,7 +66,12 @@ export function NewLotForm({
   }
 
   const save = useWriteMutation(
-    (workspace, fields: LotFields) => createLot(workspace, lotId, fields),
+    async (workspace, fields: LotFields) => {
+      const lot = await createLot(workspace, lotId, fields);
+      const {failedCount} = await addPhotos(workspace, lotId, photoUris);
+      reportUnsavedPhotos(failedCount);
+      return lot;
+    },
     {
       onSuccess(lot) {
         device.triggerHapticFeedback();
@@ -95,8 +107,9 @@ export function NewLotForm({
       <LotFormFields
         control={control}
         startsOnWeight={customerId !== ''}
-        chargePreview={<ExpectedChargeRow control={control} />}
-      />
+        chargePreview={<ExpectedChargeRow control={control} />}>
+        <DraftPhotosField uris={photoUris} onChange={setPhotoUris} />
+      </LotFormFields>
       {warningSheet}
       {discardSheet}
     </FormScreen>

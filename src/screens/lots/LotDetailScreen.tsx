@@ -9,6 +9,7 @@ import {
   ScreenScrollView,
   useSheet,
 } from '../../components';
+import {LotPhotosCard} from '../../components/photos/LotPhotosCard';
 import {usePermissions} from '../../context/FacilityContext';
 import {ACTIVE_STAGES} from '../../domain/stages';
 import {useLotDetail} from '../../hooks/useLotDetail';
@@ -86,6 +87,7 @@ export function LotDetailScreen({route}: ScreenProps<'LotDetail'>) {
             <ScreenScrollView>
               <LotSummaryCard detail={detail} />
               <TimelineCard detail={detail} />
+              <LotPhotosCard lotId={lotId} />
               {canRecordWork && <MessagesCard detail={detail} />}
             </ScreenScrollView>
           ) : (

@@ -1,6 +1,8 @@
+import type {CameraResultParams} from './photos';
+
 export type LotParamList = {
   Lots: undefined;
-  NewLot: {customerId?: string} | undefined;
-  LotDetail: {lotId: string};
+  NewLot: ({customerId?: string} & CameraResultParams) | undefined;
+  LotDetail: {lotId: string} & CameraResultParams;
   EditLot: {lotId: string};
 };
