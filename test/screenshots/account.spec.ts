@@ -1,7 +1,4 @@
-import {
-  openAccountScreen,
-  openOutboxScreen,
-} from '../e2e/support/accountActions';
+import {openAccountScreen} from '../e2e/support/accountActions';
 import {test} from '../e2e/support/fixtures';
 import {captureState} from './support/captureState';
 
@@ -32,12 +29,4 @@ test('account', async ({page, device}) => {
     await page.keyboard.press('Escape');
     await page.getByRole('dialog').waitFor({state: 'detached'});
   }
-});
-
-test('empty outbox', async ({page, device}) => {
-  await openOutboxScreen(device);
-  await captureState(page, 'outbox-synced');
-
-  await device.setAirplaneMode(true);
-  await captureState(page, 'outbox-offline');
 });

@@ -87,9 +87,9 @@ test('first sync offline', async ({page, device, facility}) => {
   await captureState(page, 'first-sync-offline');
 });
 
-test('full disk', async ({page, device, facility}) => {
+test('full disk', async ({page, device, facility, serverUrl}) => {
   await device.setSwitches({isDiskFull: true});
-  await device.signIn(facility.owner);
+  await verifyPhone(page, serverUrl, facility.owner.phone);
   await page.getByText('Elakka can’t open its records').waitFor();
   await captureState(page, 'storage-failed');
 });

@@ -1,0 +1,34 @@
+import {
+  openAccountScreen,
+  openOutboxScreen,
+} from '../e2e/support/accountActions';
+import {test} from '../e2e/support/fixtures';
+import {getButton, takeInLot} from '../e2e/support/lotActions';
+import {createFailedItem} from '../e2e/support/outboxActions';
+import {captureState} from './support/captureState';
+
+test('empty outbox', async ({page, device, facility}) => {
+  await device.signIn(facility.owner);
+  await openOutboxScreen(device);
+  await captureState(page, 'outbox-synced');
+
+  await device.setAirplaneMode(true);
+  await captureState(page, 'outbox-offline');
+});
+
+test('unsynced work', async ({page, device, facility}) => {
+  await createFailedItem(device, facility);
+  await device.setAirplaneMode(true);
+  await takeInLot(page, 'Ravi T.', '128.5');
+  await getButton(page, 'Back').click();
+
+  await openAccountScreen(device);
+  await getButton(page, 'Sign out').click();
+  await captureState(page, 'account-sign-out-refused');
+
+  await getButton(page, 'See changes').click();
+  await captureState(page, 'outbox');
+
+  await getButton(page, 'Discard').click();
+  await captureState(page, 'outbox-discard');
+});
