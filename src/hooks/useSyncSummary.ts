@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {joinDetails} from '../utils/joinDetails';
 import {useFormatters} from './useFormatters';
 import {useSyncState} from './useSyncState';
 
@@ -34,18 +35,23 @@ export function useSyncSummary() {
   }
 
   const status = getStatus();
-  const titleParts = [
-    !isOnline && t('summary.offline'),
-    status === 'delayed' && t('summary.delayed'),
-    failedCount > 0 && t('summary.failed', {count: failedCount}),
-    pendingCount > 0 && t('summary.pending', {count: pendingCount}),
-    status === 'synced' && t('summary.synced'),
-  ];
+  const offlineText = !isOnline && t('summary.offline');
+  const delayedText = status === 'delayed' && t('summary.delayed');
+  const failedText =
+    failedCount > 0 && t('summary.failed', {count: failedCount});
+  const pendingText =
+    pendingCount > 0 && t('summary.pending', {count: pendingCount});
 
   return {
     status,
     ...STATUS_STYLES[status],
-    title: titleParts.filter(Boolean).join(' · '),
+    title:
+      failedText ||
+      pendingText ||
+      offlineText ||
+      delayedText ||
+      t('summary.synced'),
+    bannerText: joinDetails(offlineText, delayedText, failedText, pendingText),
     lastSyncText:
       lastSyncedAt === null
         ? undefined

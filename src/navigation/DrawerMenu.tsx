@@ -3,7 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppMark} from '../assets/AppMark';
-import {Avatar, Icon, ListRow, Notice, Text, TouchTarget} from '../components';
+import {
+  Avatar,
+  Icon,
+  ListRow,
+  Notice,
+  Span,
+  Text,
+  TouchTarget,
+} from '../components';
 import {useFacilityProfile} from '../context/FacilityContext';
 import {formatCount} from '../domain/numberFormatting';
 import {formatPhone} from '../domain/phone';
@@ -125,7 +133,7 @@ export function DrawerMenu({activeRouteName, onSelect}: DrawerMenuProps) {
       <ListRow
         title={member.name || formatPhone(member.phone)}
         titleLineCount={1}
-        subtitle={t('accountHint')}
+        subtitle={<Span variant="small">{t('accountHint')}</Span>}
         leading={<Avatar name={member.name} />}
         trailing={<Icon name="chevron-right" size={20} />}
         style={styles.account}

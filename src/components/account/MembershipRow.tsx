@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {useColors} from '../../theme';
 import type {Membership} from '../../types/session';
+import {joinDetails} from '../../utils/joinDetails';
 import {Avatar} from '../display/Avatar';
 import {Icon} from '../display/Icon';
 import {ListRow} from '../lists/ListRow';
@@ -31,9 +32,7 @@ export function MembershipRow({
   return (
     <ListRow
       title={facilityName}
-      subtitle={[facilityPlace, t(`roles.${role}`), name]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails(facilityPlace, t(`roles.${role}`), name)}
       leading={<Avatar name={facilityName} />}
       trailing={
         id === pendingMemberId ? (

@@ -9,6 +9,8 @@ import {IconButton, type IconButtonProps} from '../controls/IconButton';
 import {Text} from '../display/Text';
 
 const MAX_HEADER_FONT_SCALE = 1.3;
+// A longer title, such as an estate's name or a translation, gets smaller type.
+const MAX_LARGE_TITLE_LENGTH = 18;
 
 type HeaderColors = Record<
   'background' | 'title' | 'subtitle' | 'icon',
@@ -50,6 +52,7 @@ function HeaderBar({
 }: HeaderBarProps) {
   const styles = useStyles();
   const backgroundColor = useColors()[headerColors.background];
+  const isTitleLong = title.length > MAX_LARGE_TITLE_LENGTH;
   const {top} = useSafeAreaInsets();
   return (
     <View style={{backgroundColor, paddingTop: top}}>
@@ -58,9 +61,10 @@ function HeaderBar({
         <View style={styles.titles}>
           <Text
             role="heading"
-            variant="title"
+            variant={isTitleLong ? 'rowTitle' : 'title'}
+            weight="bold"
             color={headerColors.title}
-            numberOfLines={1}
+            numberOfLines={isTitleLong ? 2 : 1}
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {title}
           </Text>

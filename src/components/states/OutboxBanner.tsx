@@ -9,7 +9,7 @@ const PENDING_DELAY_MS = 2000;
 /** Shows the offline state and the unsynced count under a header, and opens the sync screen. */
 export function OutboxBanner() {
   const navigation = useNavigation();
-  const {status, tone, icon, title} = useSyncSummary();
+  const {status, tone, icon, bannerText} = useSyncSummary();
   const [isDelayOver, setIsDelayOver] = useState(false);
   const isSynced = status === 'synced';
 
@@ -30,7 +30,7 @@ export function OutboxBanner() {
       isBanner
       tone={tone}
       icon={icon}
-      message={title}
+      message={bannerText}
       onPress={() => navigation.navigate('Outbox')}
     />
   );

@@ -7,10 +7,10 @@ import {
   Text,
   useScreenListProps,
 } from '../../components';
-import {joinDetails} from '../../components/lots/joinDetails';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {useSelection} from '../../hooks/useSelection';
 import type {BatchLot} from '../../services/database/queries/batchLots';
+import {joinDetails} from '../../utils/joinDetails';
 
 interface BatchLotRowProps {
   lot: BatchLot;

@@ -9,7 +9,6 @@ import {
   Screen,
   useSheet,
 } from '../../components';
-import {joinDetails} from '../../components/lots/joinDetails';
 import {useStageChoices} from '../../components/lots/useStageChoices';
 import {ACTIVE_STAGES, DRY_STAGES, getNextStage} from '../../domain/stages';
 import {sumWeights} from '../../domain/weights';
@@ -17,6 +16,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useSelection} from '../../hooks/useSelection';
 import type {Stage} from '../../types/entities';
 import type {ScreenProps} from '../../types/navigation';
+import {joinDetails} from '../../utils/joinDetails';
 import {BatchAdvanceSheet} from './BatchAdvanceSheet';
 import {BatchLotList} from './BatchLotList';
 import {useBatchLots} from './useBatchLots';

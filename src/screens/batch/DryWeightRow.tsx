@@ -3,13 +3,13 @@ import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {InputBox, Text} from '../../components';
-import {joinDetails} from '../../components/lots/joinDetails';
 import {formatRatio} from '../../domain/numberFormatting';
 import {previewWeight} from '../../domain/weightPreview';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useInputErrorMessage} from '../../hooks/useInputErrorMessage';
 import type {BatchLot} from '../../services/database/queries/batchLots';
 import {FONT_WEIGHTS, makeStyles} from '../../theme';
+import {joinDetails} from '../../utils/joinDetails';
 import type {DryWeights, DryWeightTexts} from './dryWeightsSchema';
 
 interface DryWeightRowProps {

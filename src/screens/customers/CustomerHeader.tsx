@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {NestedHeader, useSheet} from '../../components';
-import {joinDetails} from '../../components/lots/joinDetails';
 import {usePlatform} from '../../context/PlatformContext';
 import {useToast} from '../../context/ToastContext';
 import {formatPhone} from '../../domain/phone';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {CustomerDetail} from '../../services/database/queries/customerDetail';
+import {joinDetails} from '../../utils/joinDetails';
 import {CustomerOptionsSheet} from './CustomerOptionsSheet';
 
 export function CustomerHeader({detail}: {detail: CustomerDetail}) {

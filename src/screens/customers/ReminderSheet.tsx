@@ -9,7 +9,6 @@ import {
   Text,
   type OverlayProps,
 } from '../../components';
-import {joinDetails} from '../../components/lots/joinDetails';
 import {useFacility} from '../../context/FacilityContext';
 import {usePlatform} from '../../context/PlatformContext';
 import {formatPhone} from '../../domain/phone';
@@ -17,6 +16,7 @@ import {LANGUAGE_NAMES} from '../../i18n/languages';
 import {buildReminderText} from '../../services/reminderText';
 import {makeStyles, RADII} from '../../theme';
 import type {Customer, MinorUnits} from '../../types/entities';
+import {joinDetails} from '../../utils/joinDetails';
 
 const REMINDER_CHANNELS = ['sms', 'whatsapp'] as const;
 type ReminderChannel = (typeof REMINDER_CHANNELS)[number];

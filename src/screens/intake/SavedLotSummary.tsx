@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, Card, FormScreen, IconBadge, Text} from '../../components';
 import {MessageConsequence} from '../../components/lots/Consequence';
-import {joinDetails} from '../../components/lots/joinDetails';
 import {useCustomerDetail} from '../../hooks/useCustomerDetail';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
@@ -11,6 +10,7 @@ import {usePrinting} from '../../hooks/usePrinting';
 import {makeStyles, RADII} from '../../theme';
 import type {Lot} from '../../types/entities';
 import type {RootNavigation} from '../../types/navigation';
+import {joinDetails} from '../../utils/joinDetails';
 
 interface SavedLotSummaryProps {
   lot: Lot;

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Span} from '../../components';
-import {joinDetails} from '../../components/lots/joinDetails';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {HeldPaymentListItem} from '../../services/database/queries/heldPayments';
+import {joinDetails} from '../../utils/joinDetails';
 
 /** Renders "Cash · Today, 6:30 pm · Biju" inside `Text`. */
 export function HeldPaymentDetails({payment}: {payment: HeldPaymentListItem}) {

@@ -2,13 +2,13 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AmountText, getBalanceColor, Text, TouchTarget} from '../../components';
-import {joinDetails} from '../../components/lots/joinDetails';
 import {useAppearance} from '../../context/AppearanceContext';
 import {useFacility} from '../../context/FacilityContext';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {LedgerLine} from '../../services/database/queries/ledger';
 import {getEntryDetail, getEntryTitle} from '../../services/entryDescription';
 import {makeStyles} from '../../theme';
+import {joinDetails} from '../../utils/joinDetails';
 
 interface LedgerRowProps {
   line: LedgerLine;

@@ -11,7 +11,6 @@ import {
   Text,
 } from '../../components';
 import {LotFigures} from '../../components/lots/LotFigures';
-import {joinDetails} from '../../components/lots/joinDetails';
 import {useFacility, usePermissions} from '../../context/FacilityContext';
 import {calculateCharge, deriveLotState} from '../../domain/lotRules';
 import {formatRatio, formatYieldPercent} from '../../domain/numberFormatting';
@@ -22,6 +21,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import type {LotDetail} from '../../services/database/queries/lotDetail';
 import {makeStyles} from '../../theme';
 import type {Lot} from '../../types/entities';
+import {joinDetails} from '../../utils/joinDetails';
 
 function ChargeRow({detail: {lot, customer, events}}: {detail: LotDetail}) {
   const {t} = useTranslation('lots');

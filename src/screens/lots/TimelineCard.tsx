@@ -2,7 +2,6 @@ import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, Icon, Text, type IconName} from '../../components';
-import {joinDetails} from '../../components/lots/joinDetails';
 import {formatRatio} from '../../domain/numberFormatting';
 import {buildTimeline, type TimelineStep} from '../../domain/timeline';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -11,6 +10,7 @@ import type {
   LotDetail,
 } from '../../services/database/queries/lotDetail';
 import {makeStyles, RADII, useColors, type ColorName} from '../../theme';
+import {joinDetails} from '../../utils/joinDetails';
 
 const MARKER_SIZE = 22;
 

@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {
   Button,
+  Card,
   EmptyState,
+  IconBadge,
+  ListRow,
   NestedHeader,
-  Notice,
   QueryContent,
   RowGroup,
   Screen,
@@ -58,22 +60,31 @@ function ItemSection({
 
 function SyncSummary({hasItems}: {hasItems: boolean}) {
   const {t} = useTranslation(['outbox', 'errors']);
-  const {status, tone, icon, title, lastSyncText} = useSyncSummary();
+  const {status, tone, icon, title} = useSyncSummary();
   const errorCode = useSyncState('errorCode');
   const explanation =
-    status === 'delayed'
-      ? errorCode && t(`errors:${errorCode}`)
+    status === 'delayed' && errorCode
+      ? t(`errors:${errorCode}`)
       : t(`explanations.${status}`);
-  const message = [explanation, lastSyncText].filter(Boolean).join('\n');
 
-  return hasItems ? (
-    <Notice tone={tone} icon={icon} title={title} message={message} />
-  ) : (
-    <EmptyState
-      illustration={status === 'synced' ? 'synced' : 'offline'}
-      title={title}
-      message={message}
-    />
+  if (!hasItems) {
+    return (
+      <EmptyState
+        illustration={status === 'synced' ? 'synced' : 'offline'}
+        title={title}
+        message={explanation}
+      />
+    );
+  }
+  return (
+    <Card isFlush>
+      <ListRow
+        title={title}
+        titleLineCount={0}
+        subtitle={explanation}
+        leading={<IconBadge name={icon} tone={tone} />}
+      />
+    </Card>
   );
 }
 
@@ -104,13 +115,14 @@ function SyncNowButton() {
 
 export function OutboxScreen() {
   const {t} = useTranslation('outbox');
+  const {lastSyncText} = useSyncSummary();
   const query = useLocalQuery(['outboxSections'], listSections);
   const failedIds = query.data?.failed.map(({item}) => item.id) ?? [];
   const retry = useWriteMutation(({outbox}) => outbox.retryItems(failedIds));
 
   return (
     <Screen
-      header={<NestedHeader title={t('title')} />}
+      header={<NestedHeader title={t('title')} subtitle={lastSyncText} />}
       error={retry.error}
       actions={
         <>

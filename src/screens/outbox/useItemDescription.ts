@@ -3,6 +3,7 @@ import {decodeHundredths, decodeWeight} from '../../domain/decimal';
 import {useFormatters, type Formatters} from '../../hooks/useFormatters';
 import type {UnsyncedItem} from '../../services/outbox/outboxQueries';
 import type {Mutation} from '../../types/outbox';
+import {joinDetails} from '../../utils/joinDetails';
 import {CHANGE_ICONS, getChangeKind} from './changeKinds';
 
 /** Returns the weight or the amount that `mutation` records, if any. */
@@ -28,10 +29,6 @@ function formatQuantity(
   }
 }
 
-function joinParts(parts: (string | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** Names an outbox item in the user's words, as "Payment · ₹600.00" for "Ravi T. · 5 min ago". */
 export function useItemDescription({item, lot, customer}: UnsyncedItem) {
   const {t} = useTranslation(['outbox', 'common']);
@@ -43,14 +40,14 @@ export function useItemDescription({item, lot, customer}: UnsyncedItem) {
       : '';
   return {
     icon: CHANGE_ICONS[kind],
-    title: joinParts([
+    title: joinDetails(
       t(`changes.${kind}`, {stage}),
       formatQuantity(item, formatters),
-    ]),
-    subtitle: joinParts([
+    ),
+    subtitle: joinDetails(
       lot?.code,
       customer && formatters.formatCustomerName(customer.name),
       formatters.formatRelativeTime(item.createdAt),
-    ]),
+    ),
   };
 }

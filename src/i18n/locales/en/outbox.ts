@@ -4,8 +4,7 @@ export const outbox = {
   syncFinished: 'Sync finished',
   retryAll: 'Retry these',
   explanations: {
-    failed:
-      'The server did not accept the work listed first. Retry it, or discard it.',
+    failed: 'Read the reason, then retry or discard.',
     offline:
       'You can keep using Elakka. It syncs by itself when the internet is back.',
     pending: 'Your work is saved on this phone and is being sent.',

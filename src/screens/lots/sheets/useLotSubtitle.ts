@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {joinDetails} from '../../../components/lots/joinDetails';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {LotListItem} from '../../../services/database/queries/lots';
+import {joinDetails} from '../../../utils/joinDetails';
 
 /** Returns "L-0142 · Ravi T. · 250 kg raw". */
 export function useLotSubtitle(lot: LotListItem): string {
