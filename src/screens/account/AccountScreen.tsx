@@ -13,6 +13,7 @@ import {
   useSheet,
 } from '../../components';
 import {LanguageSheet} from '../../components/account/LanguageSheet';
+import {PushAccessRow} from '../../components/push/PushAccessRow';
 import {useAppearance} from '../../context/AppearanceContext';
 import {
   useFacilityProfile,
@@ -62,7 +63,7 @@ export function AccountScreen() {
             value={t(`themes.${themePreference}`)}
             onPress={themeSheet.open}
           />
-          {canRecordWork && <CameraAccessRow />}
+          {canRecordWork ? <CameraAccessRow /> : <PushAccessRow />}
         </RowGroup>
         <SessionRows />
         <Text

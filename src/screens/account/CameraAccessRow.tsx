@@ -1,29 +1,19 @@
-import {useQuery} from '@tanstack/react-query';
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmationSheet, SettingsRow, useSheet} from '../../components';
 import {usePlatform} from '../../context/PlatformContext';
+import {usePermissionStatus} from '../../hooks/usePermissionStatus';
 
 /** Shows the camera permission, and explains how to allow it. */
 export function CameraAccessRow() {
   const {t} = useTranslation(['account', 'common']);
-  const {camera, device} = usePlatform();
+  const {device} = usePlatform();
   const sheet = useSheet();
-  const {data: status = 'undetermined', refetch} = useQuery({
-    queryKey: ['cameraPermissionStatus'],
-    queryFn: () => camera.getPermissionStatus(),
-  });
-
-  // The user may be returning from the system settings.
-  useEffect(
-    () => device.subscribeToForeground(() => refetch()),
-    [device, refetch],
-  );
+  const {status = 'undetermined', requestPermission} =
+    usePermissionStatus('camera');
 
   async function changePermission() {
     if (status === 'undetermined') {
-      await camera.requestPermission();
-      await refetch();
+      await requestPermission();
     } else {
       await device.openAppSettings();
     }

@@ -63,8 +63,8 @@ function SyncSummary({hasItems}: {hasItems: boolean}) {
   const {status, tone, icon, title} = useSyncSummary();
   const errorCode = useSyncState('errorCode');
   const explanation =
-    status === 'delayed' && errorCode
-      ? t(`errors:${errorCode}`)
+    status === 'delayed'
+      ? t(`errors:${errorCode ?? 'service_unavailable'}`)
       : t(`explanations.${status}`);
 
   if (!hasItems) {

@@ -1,7 +1,6 @@
 export const common = {
   appName: 'Elakka',
   actions: {
-    add: 'Add',
     back: 'Back',
     call: 'Call',
     cancel: 'Cancel',
