@@ -73,3 +73,12 @@ export async function captureState(
     `${stateDirectory}.png`,
   );
 }
+
+export async function captureWhenVisible(
+  page: Page,
+  text: string,
+  stateName: string,
+): Promise<void> {
+  await page.getByText(text).filter({visible: true}).first().waitFor();
+  await captureState(page, stateName);
+}
