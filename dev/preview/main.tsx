@@ -7,6 +7,7 @@ import {createPreviewPlatform} from './createPreviewPlatform';
 import {loadFonts} from './fonts';
 import {DevPanel} from './panel/DevPanel';
 import {acquireStorageLock} from './storageLock';
+import {suppressClicksAfterDrag} from './suppressClicksAfterDrag';
 
 const appContainer = document.getElementById('app')!;
 const wideWindowQuery = window.matchMedia('(min-width: 860px)');
@@ -24,6 +25,7 @@ async function startApp(): Promise<void> {
   await acquireStorageLock(appContainer);
   const platform = await createPreviewPlatform();
   const controls = createPreviewControls(platform);
+  suppressClicksAfterDrag(appContainer);
   createRoot(appContainer).render(<App platform={platform} />);
 
   const outerWindow = window.frameElement ? window.parent : window;
