@@ -1,3 +1,5 @@
+import {formatLocalDate} from '../../src/domain/dateFormatting';
+import {addDays, DEFAULT_TIME_ZONE, getLocalDate} from '../../src/domain/dates';
 import {
   addDebtor,
   getBalance,
@@ -66,6 +68,25 @@ test.describe('for a customer who owes 1,000.00', () => {
     await expect(page.getByRole('dialog')).toContainText(
       /−₹1,000\.00.*Latha.*Paid by his son/,
     );
+  });
+
+  test('a payment dated yesterday precedes today’s charge', async ({page}) => {
+    const today = getLocalDate(Date.now(), DEFAULT_TIME_ZONE);
+    await getButton(page, 'Record payment').click();
+    await getField(page, 'Amount').fill('600');
+    await getButton(page, 'Date: Today').click();
+    if (today.endsWith('-01')) {
+      await getButton(page, 'Previous month').click();
+    }
+    await page
+      .getByLabel(formatLocalDate(addDays(today, -1), 'en'), {exact: true})
+      .click();
+    await getButton(page, 'Save payment').click();
+
+    await expect(getLedgerRows(page)).toHaveText([
+      /Drying.*Balance ₹400\.00/,
+      /Yesterday.*Credit ₹600\.00/,
+    ]);
   });
 
   test('a payment of 0 is refused', async ({page}) => {

@@ -170,7 +170,7 @@ test('longest name and largest amount', async ({page, device, facility}) => {
   });
   await facility.addAdjustment(
     customer,
-    '9998999',
+    '9999124',
     'Carried over from the paper book',
   );
   await openCustomers(device, facility.owner);

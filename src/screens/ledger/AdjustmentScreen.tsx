@@ -114,7 +114,7 @@ function AdjustmentForm({detail}: {detail: CustomerDetail}) {
           control={control}
           name="reason"
           label={t('fields.reason')}
-          hint={t('fields.reasonHint')}
+          hint={t('fields.visibilityHint')}
           placeholder={t(`adjustment.reasonPlaceholders.${direction}`)}
         />
         <DateField control={control} name="date" label={t('fields.date')} />
@@ -122,6 +122,7 @@ function AdjustmentForm({detail}: {detail: CustomerDetail}) {
           control={control}
           name="note"
           label={t('fields.note')}
+          hint={t('fields.visibilityHint')}
           isOptional
         />
       </Card>

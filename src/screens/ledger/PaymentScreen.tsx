@@ -117,6 +117,7 @@ function PaymentForm({detail}: {detail: CustomerDetail}) {
           control={control}
           name="note"
           label={t('fields.note')}
+          hint={t('fields.visibilityHint')}
           isOptional
         />
       </Card>

@@ -63,7 +63,7 @@ export function VoidSheet({
         control={control}
         name="reason"
         label={t('fields.reason')}
-        hint={t('fields.reasonHint')}
+        hint={t('fields.visibilityHint')}
         placeholder={t('voiding.reasonPlaceholder')}
         autoFocus
       />

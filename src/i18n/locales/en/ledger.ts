@@ -5,7 +5,7 @@ export const ledger = {
     date: 'Date',
     note: 'Note',
     reason: 'Reason',
-    reasonHint: 'The customer sees this on their statement.',
+    visibilityHint: 'The customer sees this on their statement.',
   },
   preview: {current: 'Balance now', next: 'New balance'},
   payment: {
@@ -74,7 +74,7 @@ export const ledger = {
       'Taken after you switched off payments by staff. It counts once you accept it.',
     staffHint: 'It counts once the owner accepts it.',
     dismissedHint:
-      'The owner dismissed this payment from {{name}}, so it does not count. Ask them what to do with the money.',
+      'The owner dismissed this payment from {{name}}, so it does not count. Ask the owner what to do with the money.',
     accept: 'Accept',
     dismiss: 'Dismiss',
     acknowledge: 'Got it',
