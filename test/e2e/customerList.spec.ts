@@ -155,7 +155,10 @@ test.describe('with two debtors and one customer in credit', () => {
 
   for (const [label, expectedRows] of [
     ['Highest amount first', [/Jose/, /Pandian/, /Anitha/]],
-    ['Oldest debt first', [/Pandian/, /Jose/, /Anitha/]],
+    [
+      'Oldest debt first',
+      [/PandianUnpaid 20 days/, /JoseUnpaid since today/, /Anitha/],
+    ],
   ] as const) {
     test(`the list sorts by "${label}"`, async ({page}) => {
       await getButton(page, 'Sort customers').click();

@@ -2,12 +2,7 @@ import {test} from '../e2e/support/fixtures';
 import {getButton} from '../e2e/support/lotActions';
 import {openStatementSheet, savePrinters} from '../e2e/support/printing';
 import {BLUETOOTH_PRINTER, WIFI_PRINTER} from '../support/printers';
-import {captureState} from './support/captureState';
-
-async function captureWhenVisible(page, text, stateName) {
-  await page.getByText(text).first().waitFor();
-  await captureState(page, stateName);
-}
+import {captureState, captureWhenVisible} from './support/captureState';
 
 test('adding a printer', async ({page, device, facility}) => {
   await device.signIn(facility.owner);

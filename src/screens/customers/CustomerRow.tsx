@@ -1,9 +1,27 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Avatar, BalanceText, CardSegment, ListRow} from '../../components';
+import {
+  Avatar,
+  BalanceText,
+  CardSegment,
+  ListRow,
+  Span,
+} from '../../components';
+import {useFacility} from '../../context/FacilityContext';
+import {countDays, getLocalDate} from '../../domain/dates';
 import {formatShortPhone} from '../../domain/phone';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useToday} from '../../hooks/useToday';
 import type {CustomerListItem} from '../../services/database/queries/customers';
+import type {Timestamp} from '../../types/entities';
+
+function DebtAge({debtAt}: {debtAt: Timestamp}) {
+  const {t} = useTranslation('customers');
+  const startDate = getLocalDate(debtAt, useFacility().timeZone);
+  const endDate = useToday();
+  const elapsedDayCount = Math.max(countDays({startDate, endDate}) - 1, 0);
+  return <Span>{t('list.debtAge', {count: elapsedDayCount})}</Span>;
+}
 
 interface CustomerRowProps {
   customer: CustomerListItem;
@@ -15,7 +33,7 @@ interface CustomerRowProps {
 export const CustomerRow = memo(
   ({customer, isFirst, isLast, onPress}: CustomerRowProps) => {
     const {t} = useTranslation('customers');
-    const {formatCustomerName, formatDay} = useFormatters();
+    const {formatCustomerName} = useFormatters();
     const phoneText =
       customer.phone === null ? t('noPhone') : formatShortPhone(customer.phone);
     return (
@@ -23,9 +41,11 @@ export const CustomerRow = memo(
         <ListRow
           title={formatCustomerName(customer.name)}
           subtitle={
-            customer.oldestDebtAt
-              ? t('list.oldestDebt', {date: formatDay(customer.oldestDebtAt)})
-              : phoneText
+            customer.oldestDebtAt ? (
+              <DebtAge debtAt={customer.oldestDebtAt} />
+            ) : (
+              phoneText
+            )
           }
           leading={<Avatar name={customer.name} />}
           trailing={<BalanceText balanceMinor={customer.balanceMinor} />}

@@ -13,6 +13,8 @@ import {
   useScreenListProps,
 } from '../../components';
 import {ReadyLotsNotice} from '../../components/customers/ReadyLotsNotice';
+import {PushInvitation} from '../../components/push/PushInvitation';
+import {useTappedLotNavigation} from '../../components/push/useTappedLotNavigation';
 import {useFacility} from '../../context/FacilityContext';
 import {useCustomerDetail} from '../../hooks/useCustomerDetail';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
@@ -41,6 +43,7 @@ function MyLotsSummary({customerId}: {customerId: string}) {
           onPress={() => navigation.navigate('MyStatement')}
         />
       </MyBalanceCard>
+      <PushInvitation />
     </View>
   );
 }
@@ -81,6 +84,7 @@ function MyLotList() {
 export function MyLotsScreen() {
   const {t} = useTranslation('navigation');
   const facility = useFacility();
+  useTappedLotNavigation();
   return (
     <Screen
       header={

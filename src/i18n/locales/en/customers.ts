@@ -11,7 +11,9 @@ export const customers = {
     importHint: 'Names, phone numbers and opening balances',
     outstandingTotal: 'To collect · {{customerCount}}',
     creditTotal: 'Credit · {{customerCount}}',
-    oldestDebt: 'Unpaid since: {{date}}',
+    debtAge_zero: 'Unpaid since today',
+    debtAge_one: 'Unpaid {{count}} day',
+    debtAge_other: 'Unpaid {{count}} days',
     payment: 'Payment',
   },
   sort: {
