@@ -6,8 +6,7 @@ import {
   CardSegment,
   Notice,
   PillFilters,
-  StatRow,
-  StatTile,
+  SummaryRow,
   Text,
   useScreenListProps,
 } from '../../components';
@@ -69,16 +68,16 @@ export function PreviewList({preview}: {preview: ImportPreview}) {
       )}
       ListHeaderComponent={
         <Card style={styles.summary}>
-          <StatRow>
-            <StatTile
-              label={t('import.newCustomers')}
-              value={formatCount(preview.newRows.length)}
-            />
-            <StatTile
-              label={t('import.total')}
-              value={formatAmount(preview.totalMinor)}
-            />
-          </StatRow>
+          <SummaryRow
+            label={t('import.newCustomers')}
+            labelColor="text"
+            value={formatCount(preview.newRows.length)}
+          />
+          <SummaryRow
+            label={t('import.total')}
+            labelColor="text"
+            value={formatAmount(preview.totalMinor)}
+          />
           <ColumnNotices preview={preview} />
           <PillFilters
             label={t('import.rowGroups')}

@@ -7,7 +7,6 @@ import {
   Card,
   CHANNEL_ICONS,
   FormScreen,
-  PillRow,
   RowGroup,
   SettingsRow,
   TextField,
@@ -18,13 +17,14 @@ import {useFacility} from '../../context/FacilityContext';
 import {useToast} from '../../context/ToastContext';
 import defaultTemplates from '../../domain/defaultTemplates.json';
 import {templateField} from '../../domain/fieldSchemas';
-import {findUnknownVariables, TEMPLATE_VARIABLES} from '../../domain/templates';
+import {findUnknownVariables} from '../../domain/templates';
 import {normalizeText} from '../../domain/text';
 import {useWriteMutation} from '../../hooks/useWriteMutation';
 import {setTemplate} from '../../services/repositories/facilityRepository';
 import {makeStyles} from '../../theme';
 import type {ScreenProps} from '../../types/navigation';
 import {TemplatePreviewCard} from './TemplatePreviewCard';
+import {VariablePills} from './VariablePills';
 import {useCaretInsertion} from './useCaretInsertion';
 
 /** Extends `templateField` with a message that names the unknown variables. */
@@ -106,20 +106,7 @@ export function TemplateEditorScreen({
           inputStyle={styles.input}
           {...inputProps}
         />
-        <PillRow>
-          {TEMPLATE_VARIABLES.map(variable => (
-            <Button
-              key={variable}
-              variant="outline"
-              icon="plus"
-              label={t(`template.variables.${variable}`)}
-              accessibleName={t('template.insertVariable', {
-                variable: t(`template.variables.${variable}`),
-              })}
-              onPress={() => insertText(`{${variable}}`)}
-            />
-          ))}
-        </PillRow>
+        <VariablePills onInsert={insertText} />
       </Card>
       <TemplatePreviewCard
         stage={stage}
