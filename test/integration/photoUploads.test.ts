@@ -1,5 +1,5 @@
 import {MAX_UPLOAD_ATTEMPT_COUNT} from '../../src/services/photos/PhotoUploader';
-import {addPhoto, deletePhoto} from '../../src/services/photos/photoRepository';
+import {deletePhoto} from '../../src/services/photos/photoRepository';
 import {deleteLot} from '../../src/services/repositories/lotRepository';
 import {runBackgroundSync} from '../../src/services/session/backgroundSync';
 import {prepareReplay} from '../../src/services/sync/resetLocalData';
@@ -115,7 +115,7 @@ describe('failures', () => {
   });
 
   test('a file that is no image fails at once, and alone', async () => {
-    await addPhoto(owner.workspace, lot.id, 'data:image/jpeg;base64,AAAA');
+    await owner.addPhoto(lot.id, 'data:image/jpeg;base64,AAAA');
     await owner.addPhoto(lot.id);
 
     await runUploads();

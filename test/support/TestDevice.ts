@@ -124,8 +124,10 @@ export class TestDevice {
     ]);
   }
 
-  addPhoto(lotId: string) {
-    return addPhoto(this.workspace, lotId, SAMPLE_PHOTO_URI);
+  async addPhoto(lotId: string, uri = SAMPLE_PHOTO_URI) {
+    const id: string = randomUUID();
+    await addPhoto(this.workspace, lotId, {id, uri});
+    return id;
   }
 
   listPhotos(lotId: string) {

@@ -1,9 +1,11 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {DraftPhoto} from '../../services/photos/photoRepository';
 import {makeStyles} from '../../theme';
 import type {ScreenProps} from '../../types/navigation';
 import type {CameraCallerName} from '../../types/navigation/photos';
+import {generateId} from '../../utils/generateId';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
 import {OptionsSheet} from '../overlays/OptionsSheet';
@@ -30,13 +32,19 @@ function useCameraPicker(onPicked: (uris: string[]) => void): () => void {
   return () => navigation.navigate('Camera', {callerName: name});
 }
 
-/** Offers the camera or the gallery. `onPicked` receives the URIs of temporary images. */
-export function AddPhotoTile({onPicked}: {onPicked(uris: string[]): void}) {
+/** Offers the camera or the gallery. */
+export function AddPhotoTile({
+  onPicked,
+}: {
+  onPicked(drafts: DraftPhoto[]): void;
+}) {
   const {t} = useTranslation('photos');
   const styles = useStyles();
   const sheet = useSheet();
-  const openCamera = useCameraPicker(onPicked);
-  const openGallery = useGalleryPicker(onPicked);
+  const reportDrafts = (uris: string[]) =>
+    onPicked(uris.map(uri => ({id: generateId(), uri})));
+  const openCamera = useCameraPicker(reportDrafts);
+  const openGallery = useGalleryPicker(reportDrafts);
   return (
     <>
       <PhotoTile aria-label={t('add')} onPress={sheet.open} style={styles.tile}>

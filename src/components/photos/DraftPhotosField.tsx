@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image} from 'react-native';
+import type {DraftPhoto} from '../../services/photos/photoRepository';
 import {makeStyles, RADII} from '../../theme';
 import {Button} from '../controls/Button';
 import {Field} from '../forms/Field';
@@ -9,41 +10,43 @@ import {AddPhotoTile} from './AddPhotoTile';
 import {PhotoGrid, PhotoTile, Thumbnail} from './PhotoGrid';
 
 interface DraftPhotosFieldProps {
-  /** Temporary images, for `addPhotos` once the lot is saved. */
-  uris: string[];
-  onChange(uris: string[]): void;
+  /** For `addPhotos` once the lot is saved. */
+  drafts: DraftPhoto[];
+  onChange(drafts: DraftPhoto[]): void;
 }
 
-export function DraftPhotosField({uris, onChange}: DraftPhotosFieldProps) {
+export function DraftPhotosField({drafts, onChange}: DraftPhotosFieldProps) {
   const {t} = useTranslation(['photos', 'common']);
   const styles = useStyles();
-  const [previewUri, setPreviewUri] = useState<string | null>(null);
-  const closePreview = () => setPreviewUri(null);
-  const getLabel = (uri: string) =>
-    t('labels.draft', {number: uris.indexOf(uri) + 1});
+  const [previewedDraft, setPreviewedDraft] = useState<DraftPhoto | null>(null);
+  const closePreview = () => setPreviewedDraft(null);
+  const getLabel = (draft: DraftPhoto) =>
+    t('labels.draft', {number: drafts.indexOf(draft) + 1});
 
   function removePreviewedPhoto() {
-    onChange(uris.filter(uri => uri !== previewUri));
+    onChange(drafts.filter(draft => draft !== previewedDraft));
     closePreview();
   }
 
   return (
     <Field label={t('title')} isOptional>
       <PhotoGrid>
-        {uris.map(uri => (
+        {drafts.map(draft => (
           <PhotoTile
-            key={uri}
-            aria-label={getLabel(uri)}
-            onPress={() => setPreviewUri(uri)}>
-            <Thumbnail uri={uri} />
+            key={draft.id}
+            aria-label={getLabel(draft)}
+            onPress={() => setPreviewedDraft(draft)}>
+            <Thumbnail uri={draft.uri} />
           </PhotoTile>
         ))}
-        <AddPhotoTile onPicked={newUris => onChange([...uris, ...newUris])} />
+        <AddPhotoTile
+          onPicked={newDrafts => onChange([...drafts, ...newDrafts])}
+        />
       </PhotoGrid>
       <BottomSheet
-        isOpen={previewUri !== null}
+        isOpen={previewedDraft !== null}
         onClose={closePreview}
-        title={previewUri ? getLabel(previewUri) : t('title')}
+        title={previewedDraft ? getLabel(previewedDraft) : t('title')}
         actions={
           <>
             <Button variant="tonal" label={t('keep')} onPress={closePreview} />
@@ -54,9 +57,9 @@ export function DraftPhotosField({uris, onChange}: DraftPhotosFieldProps) {
             />
           </>
         }>
-        {previewUri && (
+        {previewedDraft && (
           <Image
-            source={{uri: previewUri}}
+            source={{uri: previewedDraft.uri}}
             resizeMode="contain"
             style={styles.preview}
           />
@@ -69,7 +72,7 @@ export function DraftPhotosField({uris, onChange}: DraftPhotosFieldProps) {
 const useStyles = makeStyles(({colors}) => ({
   preview: {
     width: '100%',
-    aspectRatio: 4 / 3,
+    aspectRatio: 1,
     borderRadius: RADII.card,
     backgroundColor: colors.fixedBlack,
   },

@@ -3,7 +3,10 @@ import {usePermissions} from '../../context/FacilityContext';
 import {useToast} from '../../context/ToastContext';
 import {useLotPhotos} from '../../hooks/useLotPhotos';
 import {useWriteMutation} from '../../hooks/useWriteMutation';
-import {addPhotos} from '../../services/photos/photoRepository';
+import {
+  addPhotos,
+  type DraftPhoto,
+} from '../../services/photos/photoRepository';
 import {Card} from '../display/Card';
 import {ErrorNotice} from '../display/Notice';
 import {Text} from '../display/Text';
@@ -24,12 +27,12 @@ export function LotPhotosCard({lotId}: {lotId: string}) {
     photo => photo.uploadState === 'pending',
   ).length;
   const save = useWriteMutation(
-    (workspace, uris: string[]) => addPhotos(workspace, lotId, uris),
+    (workspace, drafts: DraftPhoto[]) => addPhotos(workspace, lotId, drafts),
     {
-      onSuccess: ({failedCount}, uris) =>
+      onSuccess: ({failedCount}, drafts) =>
         failedCount > 0
           ? reportUnsavedPhotos(failedCount)
-          : showToast(t('added', {count: uris.length})),
+          : showToast(t('added', {count: drafts.length})),
     },
   );
 

@@ -15,7 +15,10 @@ import {usePlatform} from '../../context/PlatformContext';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useWriteMutation} from '../../hooks/useWriteMutation';
 import {findSimilarLot} from '../../services/database/queries/lots';
-import {addPhotos} from '../../services/photos/photoRepository';
+import {
+  addPhotos,
+  type DraftPhoto,
+} from '../../services/photos/photoRepository';
 import {
   createLot,
   type LotFields,
@@ -43,14 +46,14 @@ export function NewLotForm({
   const {device} = usePlatform();
   const {formatKilograms, formatTime} = useFormatters();
   const [lotId] = useState(generateId);
-  const [photoUris, setPhotoUris] = useState<string[]>([]);
+  const [draftPhotos, setDraftPhotos] = useState<DraftPhoto[]>([]);
   const reportUnsavedPhotos = useUnsavedPhotoToast();
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(newLotSchema),
     defaultValues: {customerId, rawGrams: '', bagCount: '', gradeNote: ''},
   });
   const {discardSheet} = useDiscardGuard(
-    formState.isDirty || photoUris.length > 0,
+    formState.isDirty || draftPhotos.length > 0,
   );
   const {guardSave, warningSheet} = useWarningGuard();
 
@@ -68,7 +71,7 @@ export function NewLotForm({
   const save = useWriteMutation(
     async (workspace, fields: LotFields) => {
       const lot = await createLot(workspace, lotId, fields);
-      const {failedCount} = await addPhotos(workspace, lotId, photoUris);
+      const {failedCount} = await addPhotos(workspace, lotId, draftPhotos);
       reportUnsavedPhotos(failedCount);
       return lot;
     },
@@ -108,7 +111,7 @@ export function NewLotForm({
         control={control}
         startsOnWeight={customerId !== ''}
         chargePreview={<ExpectedChargeRow control={control} />}>
-        <DraftPhotosField uris={photoUris} onChange={setPhotoUris} />
+        <DraftPhotosField drafts={draftPhotos} onChange={setDraftPhotos} />
       </LotFormFields>
       {warningSheet}
       {discardSheet}

@@ -54,8 +54,10 @@ export function CameraScreen({navigation, route}: ScreenProps<'Camera'>) {
   const openGallery = useGalleryPicker(returnPhotos);
 
   useEffect(() => {
-    requestPermission().catch(() => setHasFailed(true));
-  }, [requestPermission]);
+    if (!hasFailed) {
+      requestPermission().catch(() => setHasFailed(true));
+    }
+  }, [hasFailed, requestPermission]);
 
   function returnPhotos(pickedPhotoUris: string[]) {
     // A second tap during the closing transition must not add the photo again.

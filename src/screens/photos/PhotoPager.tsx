@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useRef, useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import {IconButton} from '../../components';
@@ -6,19 +6,20 @@ import {makeStyles} from '../../theme';
 import type {Photo} from '../../types/entities';
 import {PhotoPage} from './PhotoPage';
 
-interface PhotoPagerProps {
+interface PhotoPagerProps extends PropsWithChildren {
   photos: Photo[];
   pageWidth: number;
   pageIndex: number;
   onPageChange(pageIndex: number): void;
 }
 
-/** Pages by swiping, or with the buttons under the picture. */
+/** Pages by swiping, or with the buttons at the bottom. `children` go above the buttons. */
 export function PhotoPager({
   photos,
   pageWidth,
   pageIndex,
   onPageChange,
+  children,
 }: PhotoPagerProps) {
   const {t} = useTranslation('photos');
   const styles = useStyles();
@@ -54,6 +55,7 @@ export function PhotoPager({
           </View>
         )}
       />
+      {children}
       {photos.length > 1 && (
         <View style={styles.buttons}>
           <IconButton

@@ -85,21 +85,21 @@ function PhotoViewer({photos, initialPhotoId}: PhotoViewerProps) {
         photos={photos}
         pageWidth={width}
         pageIndex={pageIndex}
-        onPageChange={setScrolledIndex}
-      />
-      {photo.uploadState !== 'uploaded' && (
-        <View style={styles.uploadState}>
-          {photo.uploadState === 'pending' ? (
-            <Notice
-              tone="neutral"
-              icon="cloud-upload-outline"
-              message={t('viewer.pending')}
-            />
-          ) : (
-            <UploadFailureNotice photos={[photo]} />
-          )}
-        </View>
-      )}
+        onPageChange={setScrolledIndex}>
+        {photo.uploadState !== 'uploaded' && (
+          <View style={styles.uploadState}>
+            {photo.uploadState === 'pending' ? (
+              <Notice
+                tone="neutral"
+                icon="cloud-upload-outline"
+                message={t('viewer.pending')}
+              />
+            ) : (
+              <UploadFailureNotice photos={[photo]} />
+            )}
+          </View>
+        )}
+      </PhotoPager>
       <ConfirmationSheet
         isOpen={photoIdToDelete !== null}
         onClose={() => setPhotoIdToDelete(null)}

@@ -1,19 +1,26 @@
-import {generateId} from '../../utils/generateId';
 import {findEntity} from '../database/entityTables';
 import {requireEntity} from '../repositories/requireEntity';
 import {getWriteTime} from '../repositories/writeTime';
 import type {Workspace} from '../session/workspace';
 import {listLotPhotos} from './photoQueries';
 
-/** Moves the temporary image at `sourceUri` into storage, queues its upload and returns its id. */
-export async function addPhoto(
+/** A temporary image from the camera or the gallery, with the id that its photo will have. */
+export interface DraftPhoto {
+  id: string;
+  uri: string;
+}
+
+/** Stores the image and queues its upload. A repeat saves nothing, so a double tap adds one photo. */
+export function addPhoto(
   {outbox, photoCache}: Workspace,
   lotId: string,
-  sourceUri: string,
-): Promise<string> {
-  const photoId = generateId();
-  await photoCache.importPhoto(photoId, sourceUri, () =>
+  {id: photoId, uri}: DraftPhoto,
+): Promise<void> {
+  return photoCache.importPhoto(photoId, uri, () =>
     outbox.saveMutations(async transaction => {
+      if (await findEntity(transaction, 'photos', photoId)) {
+        return [];
+      }
       const {customerId} = await requireEntity(transaction, 'lots', lotId);
       const lastPhoto = (await listLotPhotos(transaction, lotId)).at(-1);
       return [
@@ -28,17 +35,16 @@ export async function addPhoto(
       ];
     }),
   );
-  return photoId;
 }
 
-/** Adds the images in order. It never rejects, and one that fails does not stop the others. */
+/** Adds `drafts` in order. It never rejects, and one that fails does not stop the others. */
 export async function addPhotos(
   workspace: Workspace,
   lotId: string,
-  sourceUris: string[],
+  drafts: DraftPhoto[],
 ): Promise<{failedCount: number}> {
   const results = await Promise.allSettled(
-    sourceUris.map(sourceUri => addPhoto(workspace, lotId, sourceUri)),
+    drafts.map(draft => addPhoto(workspace, lotId, draft)),
   );
   return {
     failedCount: results.filter(({status}) => status === 'rejected').length,

@@ -115,10 +115,18 @@ test('a full disk queues no upload', async () => {
   expect(await device.listUnsyncedItems()).toEqual([]);
 });
 
+test('a draft saved twice is one photo', async () => {
+  const draft = {id: 'draft', uri: SAMPLE_PHOTO_URI};
+
+  await addPhotos(device.workspace, LOT_ID, [draft, draft]);
+
+  expect(await device.listUnsyncedItems()).toHaveLength(1);
+});
+
 test('an unreadable image does not stop the next one', async () => {
   const result = await addPhotos(device.workspace, LOT_ID, [
-    'file:///missing.jpg',
-    SAMPLE_PHOTO_URI,
+    {id: 'missing', uri: 'file:///missing.jpg'},
+    {id: 'readable', uri: SAMPLE_PHOTO_URI},
   ]);
 
   expect(result).toEqual({failedCount: 1});
