@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   Card,
-  DateField,
   Field,
   FormScreen,
   NumberField,
@@ -25,6 +24,7 @@ import {
 import type {ScreenProps} from '../../types/navigation';
 import {mapOptional} from '../../utils/objects';
 import {BalancePreview} from './BalancePreview';
+import {DateAndNoteFields} from './DateAndNoteFields';
 import {
   adjustmentSchema,
   applyDirection,
@@ -117,14 +117,7 @@ function AdjustmentForm({detail}: {detail: CustomerDetail}) {
           hint={t('fields.visibilityHint')}
           placeholder={t(`adjustment.reasonPlaceholders.${direction}`)}
         />
-        <DateField control={control} name="date" label={t('fields.date')} />
-        <TextField
-          control={control}
-          name="note"
-          label={t('fields.note')}
-          hint={t('fields.visibilityHint')}
-          isOptional
-        />
+        <DateAndNoteFields control={control} dateName="date" noteName="note" />
       </Card>
       {discardSheet}
     </FormScreen>

@@ -4,12 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   Card,
-  DateField,
   FormScreen,
   Notice,
   NumberField,
   PillRow,
-  TextField,
 } from '../../components';
 import {CustomerLoader} from '../../components/customers/CustomerLoader';
 import {PaymentMethodField} from '../../components/customers/PaymentMethodField';
@@ -26,6 +24,7 @@ import {
 import type {ScreenProps} from '../../types/navigation';
 import {mapOptional} from '../../utils/objects';
 import {BalancePreview} from './BalancePreview';
+import {DateAndNoteFields} from './DateAndNoteFields';
 import {paymentSchema} from './entrySchemas';
 import {useEntrySave} from './useEntrySave';
 
@@ -112,14 +111,7 @@ function PaymentForm({detail}: {detail: CustomerDetail}) {
       </Card>
       <Card>
         <PaymentMethodField control={control} name="method" />
-        <DateField control={control} name="date" label={t('fields.date')} />
-        <TextField
-          control={control}
-          name="note"
-          label={t('fields.note')}
-          hint={t('fields.visibilityHint')}
-          isOptional
-        />
+        <DateAndNoteFields control={control} dateName="date" noteName="note" />
       </Card>
       {discardSheet}
     </FormScreen>
