@@ -8,6 +8,17 @@ test('a lot taken in online gets the plain code L-0001', async () => {
   expect(lot.code).toBe('L-0001');
 });
 
+test('a lot taken in online has no second code after sync', async () => {
+  const {owner, customer} = await createScenario();
+  const lot = await owner.takeInLot(customer.id);
+
+  await owner.runSync();
+
+  expect(await owner.findRow('lots', lot.id)).toMatchObject({
+    alternateCode: null,
+  });
+});
+
 test('a lot taken in offline keeps its suffixed code after sync', async () => {
   const {owner, customer} = await createScenario();
   owner.setConnected(false);

@@ -93,6 +93,11 @@ export class TestFacility {
       ...fields,
       customerId,
     });
+    await this.upsertRow(
+      'lots',
+      {alternateCode: null, updatedAt: at.toISOString()},
+      id,
+    );
     for (const [index, eventStage] of listStagesUpTo(stage).entries()) {
       await this.addStageEvent(
         {id},

@@ -87,7 +87,17 @@ export async function createLot(
     ];
   });
   await sync.waitForLotCode(lotId);
-  return requireEntity(database, 'lots', lotId);
+  const savedLot = await requireEntity(database, 'lots', lotId);
+  if (savedLot.alternateCode !== null) {
+    // The server's code arrived in time, so no sack carries the suffixed one.
+    await outbox.saveMutations(async () => [
+      buildLotMutation(savedLot, {
+        alternateCode: null,
+        updatedAt: getWriteTime(savedLot.updatedAt),
+      }),
+    ]);
+  }
+  return {...savedLot, alternateCode: null};
 }
 
 /** `changes` must hold only the fields that the user changed. */

@@ -134,6 +134,7 @@ export function applyLotItem(
   return (
     lot &&
     mergeDefinedFields(lot, {
+      alternateCode: payload.alternateCode,
       customerId: payload.customerId ?? undefined,
       rawGrams: mapOptional(payload.rawKg, decodeWeight) ?? undefined,
       bagCount: payload.bagCount,
