@@ -22,6 +22,14 @@ test('lot list', async ({page, device, sampleLogins}) => {
   await device.setAirplaneMode(true);
   await expect(getLotRow(page, 'L-').first()).toBeVisible();
   await captureState(page, 'lots/list');
+  await getLotRow(page, '.5 kg').first().click();
+  await expect(getTimeline(page)).toBeVisible();
+  await captureState(page, 'lots/received');
+  await getButton(page, 'Advance stage').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureState(page, 'lots/advance-to-drying');
+  await page.keyboard.press('Escape');
+  await getButton(page, 'Back').click();
   await swipeLeft(getLotRow(page, 'L-').first());
   await captureState(page, 'lots/swipe');
   await page.getByRole('searchbox').fill('Zacharias');

@@ -4,7 +4,7 @@ import {useToast} from '../../context/ToastContext';
 import type {Stage} from '../../types/entities';
 import type {RootNavigation} from '../../types/navigation';
 
-/** Returns the function that confirms a saved batch and returns to Lots. */
+/** Returns the function that confirms a saved batch and shows its lots at the top of Lots. */
 export function useFinishBatch() {
   const {t} = useTranslation(['batch', 'common']);
   const navigation = useNavigation<RootNavigation>();
@@ -13,6 +13,6 @@ export function useFinishBatch() {
     showToast(
       t('saved', {count: lotCount, stage: t(`common:stages.${stage}`)}),
     );
-    navigation.popTo('Lots');
+    navigation.popTo('Lots', {stage: null});
   };
 }

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {
   Button,
   NestedHeader,
@@ -22,14 +21,10 @@ import {TimelineCard} from './TimelineCard';
 import {LotOptionsSheet} from './sheets/LotOptionsSheet';
 import {useLotSheets} from './sheets/useLotSheets';
 
-// Below this width, the two actions share one line only without their icons.
-const MIN_WIDTH_FOR_ICONS = 360;
-
 export function LotDetailScreen({route}: ScreenProps<'LotDetail'>) {
   const {lotId} = route.params;
   const {t} = useTranslation(['lots', 'common']);
   const styles = useStyles();
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const {canRecordWork} = usePermissions();
   const {printLotSlip} = usePrinting();
   const optionsSheet = useSheet();
@@ -68,12 +63,12 @@ export function LotDetailScreen({route}: ScreenProps<'LotDetail'>) {
           <>
             <Button
               variant="tonal"
-              icon={hasIcons ? 'scale' : undefined}
+              icon="scale"
               label={t('actions.logWeight')}
               onPress={() => openLotSheet('logWeight', lotId)}
             />
             <Button
-              trailingIcon={hasIcons ? 'arrow-right' : undefined}
+              trailingIcon="arrow-right"
               label={t('actions.advanceStage')}
               onPress={() => openLotSheet('advance', lotId)}
               style={styles.primaryAction}

@@ -21,7 +21,7 @@ import {LotList} from './LotList';
 
 const FILTER_STAGES: Stage[] = [...STAGE_ORDER, 'cancelled'];
 
-export function LotsScreen({navigation}: ScreenProps<'Lots'>) {
+export function LotsScreen({navigation, route}: ScreenProps<'Lots'>) {
   const {t} = useTranslation([
     'lots',
     'common',
@@ -31,9 +31,13 @@ export function LotsScreen({navigation}: ScreenProps<'Lots'>) {
   ]);
   const facility = useFacility();
   const [searchText, setSearchText] = useState('');
-  const [stage, setStage] = useState<Stage | null>(null);
+  const stage = route.params?.stage ?? null;
   const stageChoices = useStageChoices(FILTER_STAGES);
   const hasLots = useLocalQuery(['hasAnyLot'], hasAnyLot).data ?? true;
+
+  function setStage(newStage: Stage | null) {
+    navigation.setParams({stage: newStage});
+  }
 
   function openBatchSelection() {
     const batchStage =

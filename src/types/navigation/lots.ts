@@ -1,7 +1,9 @@
+import type {Stage} from '../entities';
 import type {CameraResultParams} from './photos';
 
 export type LotParamList = {
-  Lots: undefined;
+  /** `stage` is the list's filter. */
+  Lots: {stage: Stage | null} | undefined;
   NewLot: ({customerId?: string} & CameraResultParams) | undefined;
   LotDetail: {lotId: string} & CameraResultParams;
   EditLot: {lotId: string};

@@ -11,7 +11,7 @@ export const lots = {
     usualRatio: 'Usual ratio {{ratio}}',
     bagCount_one: '{{count}} bag',
     bagCount_other: '{{count}} bags',
-    chamber: 'Chamber {{chamber}}',
+    chamber: 'Chamber\u00a0{{chamber}}',
   },
   actions: {
     advanceStage: 'Advance stage',

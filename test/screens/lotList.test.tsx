@@ -1,0 +1,77 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import * as lotFigures from '../../src/components/lots/LotFigures';
+import {updateLot} from '../../src/services/repositories/lotRepository';
+import {
+  buildCustomer,
+  buildLot,
+  CUSTOMER_ID,
+  LOT_ID,
+} from '../support/entityBuilders';
+import {renderSignedInApp} from './support/render';
+import {fillField, pressButton, pressControl} from './support/userActions';
+
+const SEARCH_LABEL = 'Search code or customer';
+
+// Each render of a row renders its figures once.
+const figuresSpy = jest.spyOn(lotFigures, 'LotFigures');
+
+function listRenderedCodes() {
+  return [...new Set(figuresSpy.mock.calls.map(([{lot}]) => lot.code))];
+}
+
+async function renderThreeLots() {
+  const device = await renderSignedInApp({
+    customers: [buildCustomer({id: CUSTOMER_ID})],
+    lots: [
+      buildLot({code: 'L-0011', id: LOT_ID}),
+      buildLot({code: 'L-0012'}),
+      buildLot({code: 'L-0020', stage: 'drying'}),
+    ],
+  });
+  await screen.findByText(/L-0011/);
+  figuresSpy.mockClear();
+  return device;
+}
+
+function waitForRowCount(rowCount: number) {
+  return waitFor(() =>
+    expect(screen.getAllByText(/^L-00/)).toHaveLength(rowCount),
+  );
+}
+
+test('a stage filter shows its count and its lots', async () => {
+  await renderThreeLots();
+
+  await pressControl('radio', /Drying\s*1/);
+
+  await waitForRowCount(1);
+  expect(screen.getByText(/L-0020/)).toBeOnTheScreen();
+});
+
+test('a search without a match in one stage can be widened to all', async () => {
+  await renderThreeLots();
+  await pressControl('radio', /Drying/);
+  await fillField(SEARCH_LABEL, '11');
+
+  await pressButton('Show all stages');
+
+  expect(await screen.findByText(/L-0011/)).toBeOnTheScreen();
+});
+
+test('a keystroke renders none of the remaining rows', async () => {
+  await renderThreeLots();
+
+  await fillField(SEARCH_LABEL, '1');
+
+  await waitForRowCount(2);
+  expect(listRenderedCodes()).toEqual([]);
+});
+
+test('a changed lot renders only its own row', async () => {
+  const {workspace} = await renderThreeLots();
+
+  await act(() => updateLot(workspace, LOT_ID, {rawGrams: 205_000}));
+
+  await screen.findByText('205 kg');
+  expect(listRenderedCodes()).toEqual(['L-0011']);
+});
