@@ -42,9 +42,12 @@ function waitForRowCount(rowCount: number) {
 test('a stage filter shows its count and its lots', async () => {
   await renderThreeLots();
 
-  await pressControl('radio', /Drying\s*1/);
+  await pressControl('radio', 'Drying');
 
   await waitForRowCount(1);
+  expect(screen.getByRole('radio', {checked: true})).toHaveTextContent(
+    'Drying1',
+  );
   expect(screen.getByText(/L-0020/)).toBeOnTheScreen();
 });
 
