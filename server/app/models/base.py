@@ -1,3 +1,4 @@
+import secrets
 from datetime import datetime
 from uuid import uuid4
 
@@ -5,6 +6,7 @@ from sqlalchemy import JSON, BigInteger
 from sqlmodel import Field, SQLModel
 
 from app.core.clock import get_current_time
+from app.core.ids import RANDOM_BIT_COUNT, format_uuid7
 from app.models.columns import IdType, TimestampType
 
 # The server default can be utf8mb3, and an accent-insensitive collation equates different names.
@@ -21,10 +23,15 @@ def generate_id() -> str:
     return str(uuid4())
 
 
+def generate_time_ordered_id() -> str:
+    """Such ids append to an index on the server and on devices, where random ones scatter."""
+    return format_uuid7(get_current_time(), secrets.randbits(RANDOM_BIT_COUNT))
+
+
 class SyncedModel(SQLModel):
     """A row that devices pull. Every change must pass through `FacilityCounter.stamp_row`."""
 
-    id: str = Field(default_factory=generate_id, primary_key=True, sa_type=IdType)
+    id: str = Field(default_factory=generate_time_ordered_id, primary_key=True, sa_type=IdType)
     change_sequence: int = Field(default=0, sa_type=BigInteger)
 
 
