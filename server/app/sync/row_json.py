@@ -8,48 +8,49 @@ from sqlalchemy import (
     JSON,
     Boolean,
     ColumnElement,
+    Enum,
+    Integer,
     Numeric,
     Select,
-    String,
     bindparam,
-    cast,
     func,
     select,
 )
 from sqlmodel import Session
 
-from app.models.columns import TimestampType
+from app.models.columns import IdType, TimestampType
 from app.models.enums import Role, SyncTable
 from app.models.facility import Member
 from app.sync.rows import SyncedRow
 from app.sync.tables import TABLE_DEFINITIONS, TableDefinition, get_scope_parameters
 
 
-def convert_to_json_value(column: ColumnElement[Any]) -> ColumnElement[Any]:
-    """Give `column` the JSON form that its field type in `app.core.field_types` has."""
+def convert_to_json_text(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    """Give `column` the JSON text that its field type in `app.core.field_types` has."""
     match column.type:
         case TimestampType():
-            return func.concat(func.replace(cast(column, String), " ", "T"), "Z")
-        case Numeric():
-            return cast(column, String)
+            return func.concat('"', func.replace(column, " ", "T"), 'Z"')
+        case Numeric() | IdType() | Enum():
+            # These contain no character that needs escaping.
+            return func.concat('"', column, '"')
         case Boolean():
-            # The column is a TINYINT; only a predicate becomes `true` or `false`.
-            return column.is_(True)
-        case JSON():
-            # MariaDB stores JSON as text, which would be quoted.
-            return func.json_extract(column, "$")
-        case _:
+            return func.if_(column, "true", "false")
+        case Integer() | JSON():
             return column
+        case _:
+            return func.json_quote(column)
 
 
 def select_row_json(definition: TableDefinition, role: Role) -> Select[Any]:
-    """Select one JSON object for each row that `role` may read."""
-    keys_and_values = [
-        argument
-        for key, column in definition.get_columns(role).items()
-        for argument in (key, convert_to_json_value(column))
-    ]
-    return select(func.json_object(*keys_and_values)).where(definition.get_scope(role))
+    """Select one JSON object for each row that `role` may read.
+
+    CONCAT takes half the time of JSON_OBJECT, and adds no spaces.
+    """
+    parts: list[str | ColumnElement[Any]] = []
+    for key, column in definition.get_columns(role).items():
+        separator = "," if parts else "{"
+        parts += [f'{separator}"{key}":', func.coalesce(convert_to_json_text(column), "null")]
+    return select(func.concat(*parts, "}")).where(definition.get_scope(role))
 
 
 @cache
