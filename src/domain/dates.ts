@@ -4,7 +4,8 @@ import type {DateRange, LocalDate, Timestamp} from '../types/entities';
 
 export const DEFAULT_TIME_ZONE = 'Asia/Kolkata';
 export const MAX_TIMESTAMP: Timestamp = Number.MAX_SAFE_INTEGER;
-const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** `startAt` is included and `endAt` is excluded. */
 export interface TimestampRange {
@@ -20,12 +21,24 @@ export type RelativeTime =
   | {kind: 'minutesAgo' | 'hoursAgo'; count: number}
   | {kind: 'date'; date: LocalDate};
 
+// Exports and reports call the next functions for each row or day, so they create no moment.
+function formatUtcDate(at: Timestamp): LocalDate {
+  return new Date(at).toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
 export function getLocalDate(at: Timestamp, timeZone: string): LocalDate {
-  return moment.tz(at, timeZone).format(LOCAL_DATE_FORMAT);
+  const minutesBehindUtc = moment.tz.zone(timeZone)?.utcOffset(at) ?? 0;
+  return formatUtcDate(at - minutesBehindUtc * MINUTE_MS);
+}
+
+export function getStartOfDay(date: LocalDate, timeZone: string): Timestamp {
+  const utcMidnight = Date.parse(date);
+  const minutesBehindUtc = moment.tz.zone(timeZone)?.parse(utcMidnight) ?? 0;
+  return utcMidnight + minutesBehindUtc * MINUTE_MS;
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return moment.utc(date).add(dayCount, 'days').format(LOCAL_DATE_FORMAT);
+  return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 export function countDays({startDate, endDate}: DateRange): number {
@@ -36,10 +49,6 @@ export function listDates(range: DateRange): LocalDate[] {
   return Array.from({length: countDays(range)}, (_, dayIndex) =>
     addDays(range.startDate, dayIndex),
   );
-}
-
-export function getStartOfDay(date: LocalDate, timeZone: string): Timestamp {
-  return moment.tz(date, timeZone).valueOf();
 }
 
 export function getTimestampRange(
@@ -90,7 +99,7 @@ export function getRelativeTime(
   now: Timestamp,
   timeZone: string,
 ): RelativeTime {
-  const minuteCount = Math.floor((now - at) / 60_000);
+  const minuteCount = Math.floor((now - at) / MINUTE_MS);
   // Negative when the clock of the device that wrote `at` runs ahead.
   if (minuteCount < 1) {
     return {kind: 'justNow'};

@@ -5,7 +5,7 @@ import type {SqlReader} from './Database';
 
 const MAX_PARAMETER_COUNT = 999;
 
-function createPlaceholders(count: number): string {
+export function createPlaceholders(count: number): string {
   return `(${Array(count).fill('?').join(',')})`;
 }
 

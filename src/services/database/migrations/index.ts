@@ -1,9 +1,14 @@
 import type {Database} from '../Database';
 import {INITIAL_SCHEMA} from './001-initial-schema';
 import {SYNC_TABLES_SCHEMA} from './002-sync-tables';
+import {CUSTOMER_BALANCES_SCHEMA} from './003-customer-balances';
 
 // `PRAGMA user_version` is the number of migrations applied. Never edit a released one.
-const MIGRATIONS = [INITIAL_SCHEMA, SYNC_TABLES_SCHEMA];
+const MIGRATIONS = [
+  INITIAL_SCHEMA,
+  SYNC_TABLES_SCHEMA,
+  CUSTOMER_BALANCES_SCHEMA,
+];
 
 /** Applies the missing migrations in one transaction and returns the version found before. */
 export function migrateDatabase(database: Database): Promise<number> {

@@ -34,6 +34,12 @@ export const PERIOD_MOVEMENT_COLUMNS = `
   COALESCE(SUM(CASE WHEN kind = 'adjustment' AND NOT isOpeningBalance THEN amountMinor END), 0) AS adjustmentsMinor,
   COALESCE(SUM(CASE WHEN kind = 'payment' AND NOT isOpeningBalance THEN -amountMinor END), 0) AS paymentsMinor`;
 
+const BALANCE_TOTAL_COLUMNS = `
+  COALESCE(SUM(MAX(balanceMinor, 0)), 0) AS outstandingMinor,
+  COALESCE(SUM(balanceMinor > 0), 0) AS owingCustomerCount,
+  COALESCE(SUM(MAX(-balanceMinor, 0)), 0) AS creditMinor,
+  COALESCE(SUM(balanceMinor < 0), 0) AS creditCustomerCount`;
+
 export function calculateOpeningBalance(
   closingBalanceMinor: MinorUnits,
   {chargesMinor, adjustmentsMinor, paymentsMinor}: PeriodMovements,
@@ -57,21 +63,28 @@ export async function getCustomerBalance(
 }
 
 /** Totals the balances over the entries dated before `endAt`, by default all of them. */
-export function getBalanceTotals(
+export async function getBalanceTotals(
   reader: SqlReader,
   endAt: Timestamp = MAX_TIMESTAMP,
 ): Promise<BalanceTotals> {
+  const laterEntries = await reader.selectRows(
+    'SELECT 1 FROM ledgerEntries WHERE at >= ? LIMIT 1',
+    [endAt],
+  );
+  if (laterEntries.length === 0) {
+    return selectAggregateRow(
+      reader,
+      `SELECT ${BALANCE_TOTAL_COLUMNS} FROM customerBalances`,
+    );
+  }
   // The OFFSET stops SQLite from inlining the subquery and summing each balance four times.
   return selectAggregateRow(
     reader,
-    `SELECT
-       COALESCE(SUM(MAX(balanceMinor, 0)), 0) AS outstandingMinor,
-       COALESCE(SUM(balanceMinor > 0), 0) AS owingCustomerCount,
-       COALESCE(SUM(MAX(-balanceMinor, 0)), 0) AS creditMinor,
-       COALESCE(SUM(balanceMinor < 0), 0) AS creditCustomerCount
-     FROM (SELECT (SELECT SUM(amountMinor) FROM ledgerEntries
-                   WHERE customerId = customers.id AND at < ?) AS balanceMinor
-           FROM customers LIMIT -1 OFFSET 0)`,
+    `SELECT ${BALANCE_TOTAL_COLUMNS} FROM (
+       SELECT balanceMinor - (
+         SELECT COALESCE(SUM(amountMinor), 0) FROM ledgerEntries
+         WHERE customerId = customerBalances.customerId AND at >= ?) AS balanceMinor
+       FROM customerBalances LIMIT -1 OFFSET 0)`,
     [endAt],
   );
 }

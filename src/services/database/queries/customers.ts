@@ -25,8 +25,8 @@ export interface CustomerPickerItem extends Customer {
   lastLotAt: Timestamp | null;
 }
 
-const BALANCE = `(SELECT COALESCE(SUM(amountMinor), 0) FROM ledgerEntries
-  WHERE customerId = customers.id)`;
+const BALANCE = `COALESCE(
+  (SELECT balanceMinor FROM customerBalances WHERE customerId = customers.id), 0)`;
 const NAME_ORDER = "name = '', name COLLATE NOCASE, customers.id";
 
 // Payments settle the oldest debts first, so the unpaid debts are the newest ones that add up

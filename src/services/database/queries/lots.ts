@@ -2,7 +2,7 @@ import {ACTIVE_STAGES} from '../../../domain/stages';
 import type {Lot, Stage, Timestamp} from '../../../types/entities';
 import type {SqlReader} from '../Database';
 import {selectEntities} from '../entityTables';
-import {buildInStatements} from '../statements';
+import {buildInStatements, createPlaceholders} from '../statements';
 import {selectAggregateRow} from './aggregates';
 import {createCondition, joinConditions, type SqlCondition} from './conditions';
 import {CUSTOMER_NAME_COLUMN} from './nameColumns';
@@ -10,6 +10,8 @@ import {type Page, type PageRequest, selectKeysetPage} from './paging';
 import {createLotCodeCondition, createNameCondition} from './search';
 
 const SIMILAR_LOT_WINDOW_MS = 10 * 60_000;
+/** Up to this many matching customers, sorting their lots is faster than scanning all lots. */
+const MAX_CUSTOMER_LOOKUP_COUNT = 20;
 
 export interface LotListItem extends Lot {
   /** Empty if the customer is anonymised or has not been synced yet. */
@@ -41,15 +43,29 @@ function decodeLotListItem(row: LotListRow): LotListItem {
   return {...row, isUndelivered: row.isUndelivered === 1};
 }
 
-function createSearchCondition(searchText: string): SqlCondition {
-  const nameCondition = createNameCondition(searchText);
+async function createSearchCondition(
+  reader: SqlReader,
+  searchText: string,
+): Promise<SqlCondition> {
+  const {sql: nameSql, parameters} = createNameCondition(searchText);
+  const customerIdsSql = `SELECT id FROM customers WHERE ${nameSql}`;
+  const codeCondition = createLotCodeCondition(searchText);
+  if (!codeCondition) {
+    const customers = await reader.selectRows<{id: string}>(
+      `${customerIdsSql} LIMIT ${MAX_CUSTOMER_LOOKUP_COUNT + 1}`,
+      parameters,
+    );
+    if (customers.length <= MAX_CUSTOMER_LOOKUP_COUNT) {
+      return createCondition(
+        `lots.customerId IN ${createPlaceholders(customers.length)}`,
+        ...customers.map(customer => customer.id),
+      );
+    }
+  }
   return joinConditions('OR', [
-    createLotCodeCondition(searchText),
+    codeCondition,
     // The unary plus makes SQLite walk `lotsByUpdate` and stop at a full page.
-    createCondition(
-      `+lots.customerId IN (SELECT id FROM customers WHERE ${nameCondition.sql})`,
-      ...nameCondition.parameters,
-    ),
+    createCondition(`+lots.customerId IN (${customerIdsSql})`, ...parameters),
   ]);
 }
 
@@ -68,7 +84,9 @@ export async function listLots(
         createCondition('lots.deleted = 0'),
         stage ? createCondition('lots.stage = ?', stage) : null,
         customerId ? createCondition('lots.customerId = ?', customerId) : null,
-        searchText?.trim() ? createSearchCondition(searchText) : null,
+        searchText?.trim()
+          ? await createSearchCondition(reader, searchText)
+          : null,
       ],
       sortColumns: ['lots.updatedAt', 'lots.code'],
       direction: 'DESC',

@@ -37,21 +37,39 @@ export interface Report extends LotReport, PeriodBalance, BalanceTotals {
 }
 
 /** A void is deducted from the method and the member of the payment that it reverses. */
-function listPaymentTotals<Total>(
+function listPaymentSubtotals(
   reader: SqlReader,
   {startAt, endAt}: TimestampRange,
-  {columns, groupBy}: {columns: string; groupBy: string},
-): Promise<Total[]> {
+): Promise<(MethodPaymentTotal & MemberPaymentTotal)[]> {
   return reader.selectRows(
-    `SELECT ${columns}, -SUM(amountMinor) AS paymentsMinor FROM (
+    `SELECT method, byMemberId AS memberId, ${MEMBER_NAME_COLUMN}, -SUM(amountMinor) AS paymentsMinor
+     FROM (
        SELECT entry.amountMinor AS amountMinor,
          COALESCE(voided.method, entry.method, 'other') AS method,
          COALESCE(voided.byMemberId, entry.byMemberId) AS byMemberId
        FROM ledgerEntries entry LEFT JOIN ledgerEntries voided ON voided.id = entry.reversedEntryId
        WHERE entry.at >= ? AND entry.at < ? AND entry.kind = 'payment' AND NOT entry.isOpeningBalance)
-     GROUP BY ${groupBy} HAVING paymentsMinor <> 0 ORDER BY paymentsMinor DESC`,
+     GROUP BY method, byMemberId`,
     [startAt, endAt],
   );
+}
+
+/** Adds up the `subtotals` that share a `key`. Returns the non-zero sums, largest first. */
+function mergeSubtotals<Total extends {paymentsMinor: MinorUnits}>(
+  subtotals: Total[],
+  key: keyof Total,
+): Total[] {
+  const totals = new Map<unknown, Total>();
+  for (const subtotal of subtotals) {
+    const previousMinor = totals.get(subtotal[key])?.paymentsMinor ?? 0;
+    totals.set(subtotal[key], {
+      ...subtotal,
+      paymentsMinor: previousMinor + subtotal.paymentsMinor,
+    });
+  }
+  return [...totals.values()]
+    .filter(total => total.paymentsMinor !== 0)
+    .sort((left, right) => right.paymentsMinor - left.paymentsMinor);
 }
 
 export async function getReport(
@@ -67,6 +85,7 @@ export async function getReport(
   );
   const totals = await getBalanceTotals(reader, timestampRange.endAt);
   const closingBalanceMinor = totals.outstandingMinor - totals.creditMinor;
+  const payments = await listPaymentSubtotals(reader, timestampRange);
   return {
     range,
     ...(await getLotReport(reader, range, timeZone)),
@@ -77,13 +96,17 @@ export async function getReport(
       movements,
     ),
     closingBalanceMinor,
-    paymentsByMethod: await listPaymentTotals(reader, timestampRange, {
-      columns: 'method',
-      groupBy: 'method',
-    }),
-    paymentsByMember: await listPaymentTotals(reader, timestampRange, {
-      columns: `byMemberId AS memberId, ${MEMBER_NAME_COLUMN}`,
-      groupBy: 'byMemberId',
-    }),
+    paymentsByMethod: mergeSubtotals(
+      payments.map(({method, paymentsMinor}) => ({method, paymentsMinor})),
+      'method',
+    ),
+    paymentsByMember: mergeSubtotals(
+      payments.map(({memberId, memberName, paymentsMinor}) => ({
+        memberId,
+        memberName,
+        paymentsMinor,
+      })),
+      'memberId',
+    ),
   };
 }
