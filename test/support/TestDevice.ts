@@ -19,8 +19,8 @@ import {
   type FakePlatform,
 } from '../fakes/createFakePlatform';
 import {SAMPLE_PHOTO_URI} from '../fakes/samplePhoto';
-import {signInWithCode} from './devServer';
 import {generatePhone} from './TestFacility';
+import {signInWithCode} from './devServer';
 
 /** The app's real services on a fake platform. It has no sync triggers: a test syncs it. */
 export class TestDevice {
