@@ -56,6 +56,6 @@ const useStyles = makeStyles(({spacing}) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
-  texts: {gap: spacing.xs, width: '100%', maxWidth: 264, marginTop: spacing.sm},
+  texts: {gap: spacing.xs, width: '100%', maxWidth: 248, marginTop: spacing.sm},
   action: {minWidth: 180},
 }));
