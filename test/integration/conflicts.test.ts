@@ -9,6 +9,7 @@ import {
   voidEntry,
 } from '../../src/services/repositories/ledgerRepository';
 import {updateLot} from '../../src/services/repositories/lotRepository';
+import {prepareReplay} from '../../src/services/sync/resetLocalData';
 import {createScenario} from './scenario';
 
 async function createRejectedEdit() {
@@ -111,6 +112,18 @@ test('a payment for a customer deleted on another device restores the customer',
   });
 });
 
+test('a delete that later work undid is not replayed', async () => {
+  const {owner, facility, customer} = await createScenario();
+  await deleteCustomer(owner.workspace, customer.id);
+  await owner.runSync();
+  await facility.addPayment(customer, '600');
+  await owner.runSync();
+
+  await prepareReplay(owner.workspace.outbox);
+
+  expect(await owner.listUnsyncedItems()).toEqual([]);
+});
+
 test("anonymising removes the name from another device's retained items", async () => {
   const {owner, openStaffDevice} = await createScenario();
   const staff = await openStaffDevice();
@@ -144,6 +157,16 @@ describe('a staff payment without permission', () => {
     expect(await staff.listAmounts()).toEqual([]);
     expect(await staff.listRows('heldPayments')).toMatchObject([
       {status: 'pending', amountMinor: -60_000},
+    ]);
+  });
+
+  test('is retained as held, so that a replay needs approval too', async () => {
+    const {staff} = await createHeldPayment();
+
+    await prepareReplay(staff.workspace.outbox);
+
+    expect(await staff.listUnsyncedItems()).toMatchObject([
+      {payload: {isHeld: true}},
     ]);
   });
 

@@ -69,3 +69,12 @@ test('a push that hangs leaves the suffixed code after the timeout', async () =>
 
   expect(lot.code).toBe('L-0001-B');
 });
+
+test('a lot whose push finds the session expired is still reported as saved', async () => {
+  const {owner, customer} = await createScenario();
+  await owner.workspace.api.auth.signOut();
+
+  const lot = await owner.takeInLot(customer.id);
+
+  expect(lot.code).toBe('L-0001-B');
+});

@@ -22,7 +22,7 @@ from app.sync.schemas import CustomerItem
 
 def apply_customer_item(batch: PushBatch, item: CustomerItem) -> None:
     customer = batch.rows.customers.find_target(item.row_id)
-    edited_at = batch.correct_time(item.payload.updated_at)
+    edited_at = batch.correct_time(item, item.payload.updated_at)
     if customer is None:
         create_customer(batch, item, edited_at)
     elif item.op == "delete":
@@ -31,6 +31,8 @@ def apply_customer_item(batch: PushBatch, item: CustomerItem) -> None:
         anonymise_customer(batch, customer)
     elif not item.payload.create_only:
         edit_customer(batch, item, customer, edited_at)
+    elif batch.is_replay(item) and not customer.anonymised:
+        fill_unset_fields(batch, item, customer, edited_at)
 
 
 def resolve_customer(batch: PushBatch, customer_id: str) -> Customer:
@@ -102,6 +104,19 @@ def edit_customer(
     batch.counter.stamp_row(customer)
 
 
+def fill_unset_fields(
+    batch: PushBatch, item: CustomerItem, customer: Customer, created_at: datetime
+) -> None:
+    """Complete an imported customer whom another device's replayed rename created first."""
+    fields = {
+        name: value
+        for name, value in get_permitted_fields(batch, item, customer).items()
+        if name not in customer.field_updated_at
+    }
+    write_customer_fields(customer, fields, created_at)
+    batch.counter.stamp_row(customer)
+
+
 def write_customer_fields(customer: Customer, fields: dict[str, Any], edited_at: datetime) -> None:
     write_fields(customer, fields, edited_at)
     if customer.phone is None:
@@ -112,7 +127,9 @@ def delete_customer(
     batch: PushBatch, item: CustomerItem, customer: Customer, deleted_at: datetime
 ) -> None:
     if has_history(batch, customer):
-        raise create_conflict_error(ErrorCode.CUSTOMER_HAS_HISTORY, is_replay=batch.is_replay(item))
+        raise create_conflict_error(
+            ErrorCode.CUSTOMER_HAS_HISTORY, awaits_replay=batch.is_replay(item)
+        )
     merge_deletion(batch.counter, customer, deleted_at)
     if customer.deleted:
         deactivate_customer_members(batch.session, customer)

@@ -11,10 +11,12 @@ from app.sync.schemas import LedgerEntryItem
 
 
 def is_valid_entry(payload: LedgerEntryPayload) -> bool:
+    if payload.kind == LedgerEntryKind.PAYMENT and payload.reversed_entry_id is None:
+        return payload.amount < 0 and payload.method is not None and not payload.is_opening_balance
+    if payload.is_held:
+        return False
     if payload.reversed_entry_id is not None:
         return bool(payload.reason)
-    if payload.kind == LedgerEntryKind.PAYMENT:
-        return payload.amount < 0 and payload.method is not None and not payload.is_opening_balance
     return payload.amount != 0 and (bool(payload.reason) or payload.is_opening_balance)
 
 
@@ -48,7 +50,7 @@ def apply_ledger_entry_item(batch: PushBatch, item: LedgerEntryItem) -> None:
         id=item.row_id,
         facility_id=batch.facility.id,
         by_member_id=batch.member.id,
-        **payload.model_dump(),
+        **payload.model_dump(exclude={"is_held"}),
     )
     if payload.reversed_entry_id is not None:
         voided_entry = get_voided_entry(batch, payload, payload.reversed_entry_id)
@@ -58,7 +60,8 @@ def apply_ledger_entry_item(batch: PushBatch, item: LedgerEntryItem) -> None:
     if resolve_customer(batch, payload.customer_id).anonymised:
         entry.note = None
 
-    if batch.is_owner or batch.facility.staff_can_take_payments:
+    is_permitted = batch.is_owner or batch.facility.staff_can_take_payments
+    if is_permitted and not payload.is_held:
         append_entry(batch, entry)
     else:
         held_payment = HeldPayment.model_validate(entry.model_dump())

@@ -27,7 +27,7 @@ CODE_FIELDS = {"code", "alternate_code", "assign_code"}
 
 def apply_lot_item(batch: PushBatch, item: LotItem) -> None:
     lot = batch.rows.lots.find_target(item.row_id)
-    edited_at = batch.correct_time(item.payload.updated_at)
+    edited_at = batch.correct_time(item, item.payload.updated_at)
     if lot is None:
         create_lot(batch, item, edited_at)
     elif item.op == "delete":

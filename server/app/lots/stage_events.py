@@ -42,19 +42,34 @@ def has_stage_gap(events: Sequence[StageEvent]) -> bool:
     )
 
 
-def check_conflicts(
-    lot: Lot, event: StageEvent, stored_events: Sequence[StageEvent], *, is_replay: bool
-) -> None:
+def lacks_earlier_event(event: StageEvent, stored_events: Sequence[StageEvent]) -> bool:
+    """Tell whether the device saw a stage of which the server has no record, undone or not."""
+    if event.kind == StageEventKind.ROLLBACK:
+        return all(stored_event.id not in event.undone_event_ids for stored_event in stored_events)
+    recorded_stages = {Stage.RECEIVED} | {
+        stored_event.stage
+        for stored_event in stored_events
+        if stored_event.kind == StageEventKind.TRANSITION
+    }
+    return any(
+        is_transition_to(event, next_stage) and stage not in recorded_stages
+        for stage, next_stage in NEXT_STAGES.items()
+    )
+
+
+def check_conflicts(batch: PushBatch, lot: Lot, event: StageEvent, *, is_replay: bool) -> None:
+    stored_events = batch.rows.events_by_lot_id[lot.id]
+    if not is_replay and lacks_earlier_event(event, stored_events):
+        raise create_conflict_error(
+            ErrorCode.STAGE_CONFLICT, awaits_replay=batch.is_in_replay_window
+        )
     if has_stage_gap([*stored_events, event]):
-        raise create_conflict_error(ErrorCode.STAGE_CONFLICT, is_replay=is_replay)
+        raise create_conflict_error(ErrorCode.STAGE_CONFLICT, awaits_replay=is_replay)
     if is_replay:
         # Devices replay in any order: the raw weight or the undone events may not be back yet.
         return
     if event.weight_kg is not None and event.weight_kg > lot.raw_kg:
         raise ItemRejectedError(ErrorCode.WEIGHT_ABOVE_RAW)
-    stored_ids = {stored_event.id for stored_event in stored_events}
-    if event.kind == StageEventKind.ROLLBACK and stored_ids.isdisjoint(event.undone_event_ids):
-        raise ItemRejectedError(ErrorCode.STAGE_CONFLICT)
 
 
 def select_event_rate(
@@ -80,14 +95,14 @@ def apply_stage_event_item(batch: PushBatch, item: StageEventItem) -> None:
         id=item.row_id,
         facility_id=batch.facility.id,
         by_member_id=batch.member.id,
-        at=batch.correct_time(item.payload.at),
+        at=batch.correct_time(item, item.payload.at),
         **item.payload.model_dump(exclude={"at"}),
     )
     stored_events = batch.rows.events_by_lot_id[lot.id]
     is_replay = batch.is_replay(item)
     if not is_valid_event(event, stored_events):
         raise ItemRejectedError(ErrorCode.INVALID_PAYLOAD)
-    check_conflicts(lot, event, stored_events, is_replay=is_replay)
+    check_conflicts(batch, lot, event, is_replay=is_replay)
 
     event.rate_per_kg = select_event_rate(batch, lot, event, is_replay=is_replay)
     undelete_lot(batch, lot)

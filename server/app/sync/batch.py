@@ -53,20 +53,25 @@ class PushBatch:
     def is_owner(self) -> bool:
         return self.member.role == Role.OWNER
 
+    @property
+    def is_in_replay_window(self) -> bool:
+        restored_at = self.counter.restored_at
+        return restored_at is not None and self.received_at - restored_at <= REPLAY_WINDOW
+
     def is_replay(self, item: BaseItem) -> bool:
         """Honour `item.is_replay`, which skips checks, only within `REPLAY_WINDOW` of a restore."""
-        restored_at = self.counter.restored_at
-        return (
-            item.is_replay
-            and restored_at is not None
-            and self.received_at - restored_at <= REPLAY_WINDOW
-        )
+        return item.is_replay and self.is_in_replay_window
 
-    def correct_time(self, device_time: datetime | None) -> datetime:
-        """Convert `device_time` to the server's clock. The result is never in the future."""
-        if device_time is None:
+    def correct_time(self, item: BaseItem, payload_time: datetime | None) -> datetime:
+        """Convert `payload_time` to the server's clock. The result is never in the future."""
+        if payload_time is None:
             return self.received_at
-        return max(MIN_TIME, min(device_time + self.clock_offset, self.received_at))
+        server_time = payload_time + self.clock_offset
+        if item.created_at is not None:
+            # A slow device raises `payload_time` to follow the row's last change. That time came
+            # from the server's clock, so it is a lower bound that takes no offset.
+            server_time = min(server_time, max(payload_time, item.created_at + self.clock_offset))
+        return max(MIN_TIME, min(server_time, self.received_at))
 
     def create_missing_row_error(self, row_id: str) -> ItemError:
         if row_id in self.rows.purged_ids:

@@ -20,7 +20,7 @@ def apply_facility_item(batch: PushBatch, item: FacilityItem) -> None:
     facility = batch.facility
     if item.row_id != facility.id:
         raise ItemRejectedError(ErrorCode.FORBIDDEN)
-    edited_at = batch.correct_time(item.payload.updated_at)
+    edited_at = batch.correct_time(item, item.payload.updated_at)
     fields = select_winning_fields(facility, get_carried_fields(item.payload), edited_at)
     changes_currency = fields.get("currency", facility.currency) != facility.currency
     # A replayed change preceded the entries that another device has replayed first.

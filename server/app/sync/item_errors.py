@@ -25,6 +25,6 @@ class ItemBlockedError(ItemError):
     status = "blocked"
 
 
-def create_conflict_error(error_code: ErrorCode, *, is_replay: bool) -> ItemError:
-    """A replayed item was valid once, so another device's replay can resolve its conflict."""
-    return ItemBlockedError(error_code) if is_replay else ItemRejectedError(error_code)
+def create_conflict_error(error_code: ErrorCode, *, awaits_replay: bool) -> ItemError:
+    """`awaits_replay` means that another device's replay can still resolve the conflict."""
+    return ItemBlockedError(error_code) if awaits_replay else ItemRejectedError(error_code)

@@ -126,6 +126,9 @@ class LedgerEntryPayload(ApiModel):
     note: ShortText | None = None
     reversed_entry_id: EntityId | None = None
     is_opening_balance: bool = False
+    is_held: bool = Field(
+        default=False, description="The payment needed approval, and needs it again in a replay."
+    )
     at: Timestamp
 
 

@@ -113,11 +113,13 @@ def apply_item(batch: PushBatch, item: PushItem) -> None:
 
 
 def get_result_row_key(
-    item: PushItem | MalformedItem, result: PushResult
+    batch: PushBatch, item: PushItem | MalformedItem, result: PushResult
 ) -> tuple[SyncTable, str] | None:
-    """Name the row that `result` carries: a rejected one, or one with server-chosen values."""
+    """Name the row that `result` carries: a rejected or held one, or one with server values."""
     if isinstance(item, MalformedItem):
         return None
+    if isinstance(item, LedgerEntryItem) and item.row_id in batch.rows.held_payments.rows_by_id:
+        return SyncTable.HELD_PAYMENTS, item.row_id
     has_server_values = result.status == "applied" and isinstance(item, LotItem | StageEventItem)
     if has_server_values or result.status == "rejected":
         return SyncTable(item.table), item.row_id
@@ -127,7 +129,7 @@ def get_result_row_key(
 def attach_rows(
     batch: PushBatch, items: Sequence[PushItem | MalformedItem], results: Sequence[PushResult]
 ) -> list[PushResult]:
-    row_keys = [get_result_row_key(*pair) for pair in zip(items, results, strict=True)]
+    row_keys = [get_result_row_key(batch, *pair) for pair in zip(items, results, strict=True)]
     row_ids_by_table: dict[SyncTable, set[str]] = defaultdict(set)
     for table, row_id in filter(None, row_keys):
         row_ids_by_table[table].add(row_id)

@@ -41,6 +41,9 @@ class BaseItem(ApiModel):
     is_replay: bool = Field(
         default=False, description="The item was acknowledged before a server restore."
     )
+    created_at: Timestamp | None = Field(
+        default=None, description="The device's clock when it saved the item."
+    )
 
     @model_validator(mode="before")
     @classmethod

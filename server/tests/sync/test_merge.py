@@ -99,6 +99,30 @@ def test_fast_clock_does_not_beat_a_later_edit(owner_device, staff_device, custo
     assert owner_device.pull_values("customers", "name") == ["Newer"]
 
 
+def push_from_slow_device(device, item, *, age_hours):
+    """Push `item`, saved `age_hours` ago, from a device whose clock is a day behind."""
+    created_at = format_relative_time(days=-1, hours=-age_hours)
+    return device.apply_items(
+        item | {"createdAt": created_at}, sentAt=format_relative_time(days=-1)
+    )
+
+
+def test_slow_clock_does_not_beat_a_later_edit(owner_device, staff_device, customer_id):
+    owner_device.apply_items(build_rename(customer_id, "Newer", hours=-1))
+
+    push_from_slow_device(staff_device, build_rename(customer_id, "Older", hours=-5), age_hours=2)
+
+    assert owner_device.pull_values("customers", "name") == ["Newer"]
+
+
+def test_event_time_raised_by_a_slow_device_becomes_the_true_time(owner_device, lot_id):
+    event = build_transition(lot_id, "drying", at=format_relative_time(hours=-5))
+
+    event_id = push_from_slow_device(owner_device, event, age_hours=3)
+
+    assert get_age_in_hours(owner_device.pull_row("stageEvents", event_id)["at"]) == 3
+
+
 def test_edit_dated_in_the_future_does_not_block_the_next_one(owner_device, customer_id):
     owner_device.apply_items(build_rename(customer_id, "Future", days=365))
 

@@ -10,6 +10,7 @@ from app.models.account import AuthSession
 from app.models.sync import FacilityCounter
 from app.sync import restore
 from tests.fixtures.sync_items import (
+    build_adjustment,
     build_customer,
     build_edit,
     build_lot,
@@ -144,6 +145,43 @@ def test_replay_that_needs_another_device_is_blocked(staff_device, lot_id, resto
     assert staff_device.push_item(event) == ("blocked", "stage_conflict")
 
 
+def test_new_event_waits_for_the_replay_of_the_previous_stage(staff_device, lot_id, restore_backup):
+    restore_backup()
+    event = build_transition(lot_id, "dried")
+
+    assert staff_device.push_item(event) == ("blocked", "stage_conflict")
+
+
+def test_new_rollback_waits_for_the_replay_of_its_event(owner_device, lot_id, restore_backup):
+    drying_id = owner_device.apply_items(build_transition(lot_id, "drying"))
+    restore_backup()
+    rollback = build_rollback(lot_id, "received", [drying_id])
+
+    assert owner_device.push_item(rollback) == ("blocked", "stage_conflict")
+
+
+def test_new_event_after_an_undone_stage_is_still_rejected(owner_device, lot_id, restore_backup):
+    restore_backup()
+    drying_id = owner_device.apply_items(build_transition(lot_id, "drying"))
+    owner_device.apply_items(build_rollback(lot_id, "received", [drying_id]))
+    event = build_transition(lot_id, "dried")
+
+    assert owner_device.push_item(event) == ("rejected", "stage_conflict")
+
+
+def test_replayed_import_completes_a_customer_whose_rename_came_first(
+    owner_device, staff_device, restore_backup
+):
+    imported = build_customer(createOnly=True, updatedAt=format_relative_time(hours=-1))
+    restore_backup()
+    staff_device.apply_items(mark_replay(build_edit("customers", imported["rowId"], name="Ravi")))
+
+    owner_device.apply_items(mark_replay(imported))
+
+    customer = owner_device.pull_row("customers", imported["rowId"])
+    assert (customer["name"], customer["phone"]) == ("Ravi", imported["payload"]["phone"])
+
+
 @pytest.mark.parametrize("device_order", list(permutations(range(3))))
 def test_replays_converge_in_any_order_of_devices(
     owner_device, customer_id, lot_id, restore_backup, device_order
@@ -183,6 +221,24 @@ def test_replayed_acceptance_of_a_payment_already_in_the_ledger_adds_nothing(
     owner_device.apply_items(mark_replay(build_review(payment_id, "accepted")))
 
     assert owner_device.pull_balance(customer_id) == -600
+
+
+def test_dismissed_payment_stays_out_of_the_ledger_after_a_replay(
+    owner_device, staff_device, facility, customer_id, restore_backup
+):
+    restore_backup()
+    owner_device.apply_items(build_edit("facilities", facility.id, staffCanTakePayments=True))
+    payment_id = staff_device.apply_items(mark_replay(build_payment(customer_id, isHeld=True)))
+
+    owner_device.apply_items(mark_replay(build_review(payment_id, "dismissed")))
+
+    assert owner_device.pull_balance(customer_id) == 0
+
+
+def test_only_a_payment_can_be_held(owner_device, customer_id):
+    adjustment = build_adjustment(customer_id, isHeld=True)
+
+    assert owner_device.push_item(adjustment) == ("rejected", "invalid_payload")
 
 
 def test_replay_flag_is_ignored_without_a_restore(staff_device, lot_id):

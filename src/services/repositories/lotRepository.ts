@@ -9,6 +9,7 @@ import {AppError} from '../AppError';
 import type {Transaction} from '../database/Database';
 import {findEntities, findEntity} from '../database/entityTables';
 import {getSyncMetadata} from '../database/syncMetadata';
+import type {Outbox} from '../outbox/Outbox';
 import type {Workspace} from '../session/workspace';
 import {requireEntity} from './requireEntity';
 import {buildEventMutation} from './stageEventRepository';
@@ -59,6 +60,17 @@ async function allocateLotCode(
   return `L-${String(lastLotNumber).padStart(4, '0')}-${deviceSuffix}`;
 }
 
+/** Drops the suffixed code if the server's code arrived in time, because no sack carries it. */
+async function confirmLotCode(outbox: Outbox, lotId: string): Promise<Lot> {
+  const lot = await requireEntity(outbox.database, 'lots', lotId);
+  if (lot.alternateCode !== null) {
+    await outbox.saveMutations(async () => [
+      buildLotMutation(lot, {alternateCode: null, updatedAt: getWriteTime()}),
+    ]);
+  }
+  return {...lot, alternateCode: null};
+}
+
 /**
  * Saves a lot with its Received event, and returns it with the code to write on the sack.
  * Saves nothing if `lotId` exists, so that a double tap takes in one lot.
@@ -86,18 +98,12 @@ export async function createLot(
       }),
     ];
   });
-  await sync.waitForLotCode(lotId);
-  const savedLot = await requireEntity(database, 'lots', lotId);
-  if (savedLot.alternateCode !== null) {
-    // The server's code arrived in time, so no sack carries the suffixed one.
-    await outbox.saveMutations(async () => [
-      buildLotMutation(savedLot, {
-        alternateCode: null,
-        updatedAt: getWriteTime(savedLot.updatedAt),
-      }),
-    ]);
-  }
-  return {...savedLot, alternateCode: null};
+  const [savedLot] = await Promise.all([
+    requireEntity(database, 'lots', lotId),
+    sync.waitForLotCode(lotId),
+  ]);
+  // The push can end the session, which closes the database. The lot is saved all the same.
+  return confirmLotCode(outbox, lotId).catch(() => savedLot);
 }
 
 /** `changes` must hold only the fields that the user changed. */

@@ -24,7 +24,8 @@ function encodeItem(
   const payload = isCodeAwaited
     ? {...item.payload, assignCode: true}
     : item.payload;
-  return {id, table, rowId, op, isReplay, payload} as PushItem;
+  const createdAt = new Date(item.createdAt).toISOString();
+  return {id, table, rowId, op, isReplay, createdAt, payload} as PushItem;
 }
 
 async function sendBatch(

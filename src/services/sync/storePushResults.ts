@@ -7,7 +7,7 @@ import {buildInStatements} from '../database/statements';
 import type {Outbox} from '../outbox/Outbox';
 import {rebaseAggregates} from '../outbox/rebase';
 
-/** Returns the payload with the code or rate that the server chose, which a replay must repeat. */
+/** Returns the payload with the code, rate or hold that the server chose, which a replay must repeat. */
 function getFinalPayload(
   item: OutboxItem,
   {row}: PushResult,
@@ -26,6 +26,9 @@ function getFinalPayload(
     'ratePerKg' in row
   ) {
     return {...item.payload, ratePerKg: row.ratePerKg};
+  }
+  if (item.table === 'ledgerEntries' && row && 'status' in row) {
+    return {...item.payload, isHeld: true};
   }
   return item.payload;
 }
