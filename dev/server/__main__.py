@@ -1,13 +1,14 @@
 """Serves the API on 127.0.0.1 with fake gateways and a sample facility."""
 
 import os
+import shutil
 import signal
 import socket
 import sys
 from argparse import ArgumentParser, Namespace
 from contextlib import ExitStack
 from pathlib import Path
-from tempfile import TemporaryDirectory
+from tempfile import gettempdir
 
 from sqlalchemy import make_url
 
@@ -21,6 +22,8 @@ from dev.server.logins import LOGINS
 from dev.server.seed.facility import seed_database
 
 HOST = "127.0.0.1"
+APP_FACTORY = "dev.server.application:create_worker_app"
+SIMULATION_APP_FACTORY = "dev.server.simulation:create_simulation_app"
 EXIT_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 LOOSE_LIMIT = "1000000"
 
@@ -52,7 +55,17 @@ def parse_arguments() -> Namespace:
     parser.add_argument(
         "--temporary-database", action="store_true", help="use a new database and drop it on exit"
     )
-    return parser.parse_args()
+    parser.add_argument(
+        "--instance-id",
+        help="name the temporary database and photo directory, so that a killed server can resume",
+    )
+    parser.add_argument(
+        "--simulation", action="store_true", help="let test/simulation control the server"
+    )
+    arguments = parser.parse_args()
+    if (arguments.instance_id or arguments.simulation) and not arguments.temporary_database:
+        parser.error("--instance-id and --simulation require --temporary-database")
+    return arguments
 
 
 def exit_on_signal(_signal_number: int, _frame: object) -> None:
@@ -88,8 +101,11 @@ def run_dev_server(arguments: Namespace) -> None:
 
     with ExitStack() as stack:
         if arguments.temporary_database:
-            database_url = stack.enter_context(create_temporary_database())
-            os.environ["PHOTO_DIRECTORY"] = stack.enter_context(TemporaryDirectory())
+            database_url = stack.enter_context(create_temporary_database(arguments.instance_id))
+            photo_directory = Path(gettempdir(), f"{make_url(database_url).database}_photos")
+            photo_directory.mkdir(mode=0o700, exist_ok=True)
+            stack.callback(shutil.rmtree, photo_directory)
+            os.environ["PHOTO_DIRECTORY"] = str(photo_directory)
         else:
             database_url = get_database_url()
             prepare_database(database_url)
@@ -103,7 +119,7 @@ def run_dev_server(arguments: Namespace) -> None:
         print(f"Database: {make_url(database_url).database}")
         print(f"Elakka server: http://{HOST}:{arguments.port} (sign-in codes are printed here)")
         run_uvicorn(
-            "dev.server.application:create_worker_app",
+            SIMULATION_APP_FACTORY if arguments.simulation else APP_FACTORY,
             host=HOST,
             port=arguments.port,
             worker_count=arguments.workers,

@@ -49,9 +49,10 @@ def prepare_database(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the URL of a new migrated database on the configured server, then drop it."""
-    url = make_url(get_database_url()).set(database=f"elakka_test_{secrets.token_hex(6)}")
+def create_temporary_database(instance_id: str | None = None) -> Iterator[str]:
+    """Yield the URL of a migrated database, then drop it. Without `instance_id` it is a new one."""
+    database_name = f"elakka_test_{instance_id or secrets.token_hex(6)}"
+    url = make_url(get_database_url()).set(database=database_name)
     database_url = url.render_as_string(hide_password=False)
     try:
         prepare_database(database_url)
