@@ -44,7 +44,7 @@ STAGE_NAMES = {
         Stage.RECEIVED: "பெறப்பட்டது",
         Stage.DRIED: "உலர்ந்தது",
         Stage.READY: "தயார்",
-        Stage.PICKED_UP: "ஒப்படைக்கப்பட்டது",
+        Stage.PICKED_UP: "ஒப்படைத்தது",
     },
 }
 
