@@ -5,6 +5,8 @@ import type {FakePrinterMode} from '../../test/fakes/printer/FakePrinter';
 export interface Switches {
   isAirplaneModeOn: boolean;
   isDiskFull: boolean;
+  /** While `paused`, SQLite calls wait, so screens stay in their loading and saving states. */
+  databaseMode: 'ready' | 'paused' | 'unreadable';
   isCameraDenied: boolean;
   areNotificationsDenied: boolean;
   bluetoothAvailability: BluetoothAvailability;
@@ -16,6 +18,7 @@ const STORAGE_KEY = 'preview:switches';
 const DEFAULT_SWITCHES: Switches = {
   isAirplaneModeOn: false,
   isDiskFull: false,
+  databaseMode: 'ready',
   isCameraDenied: false,
   areNotificationsDenied: false,
   bluetoothAvailability: 'available',

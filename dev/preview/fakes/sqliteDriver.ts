@@ -14,6 +14,24 @@ const engine = initSqlJs({locateFile: () => wasmUrl});
 const directory = new FileDirectory('databases');
 const mutex = new Mutex();
 
+function waitForSwitchChange(): Promise<void> {
+  return new Promise(resolve => {
+    const unsubscribe = switchStore.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+async function applyDatabaseMode(): Promise<void> {
+  while (switchStore.getState().databaseMode === 'paused') {
+    await waitForSwitchChange();
+  }
+  if (switchStore.getState().databaseMode === 'unreadable') {
+    throw new Error('disk I/O error (code 266 SQLITE_IOERR_READ)');
+  }
+}
+
 function createConnection(
   fileName: string,
   memoryDatabase: Database,
@@ -34,6 +52,10 @@ function createConnection(
   return {
     executeSql: (sql, parameters) =>
       mutex.runExclusive(async () => {
+        // A transaction that the mode interrupts must still be able to end.
+        if (sql !== 'ROLLBACK') {
+          await applyDatabaseMode();
+        }
         const rows = database.executeSql(sql, parameters);
         hasUnsavedChanges ||= WRITE_STATEMENT.test(sql);
         await saveCommittedChanges();
@@ -41,6 +63,7 @@ function createConnection(
       }),
     executeBatch: statements =>
       mutex.runExclusive(async () => {
+        await applyDatabaseMode();
         database.executeBatch(statements);
         hasUnsavedChanges = true;
         await saveCommittedChanges();

@@ -10,6 +10,12 @@ const TOGGLES = [
   ['areNotificationsDenied', 'Notifications denied'],
 ] as const;
 
+const DATABASE_LABELS = {
+  ready: 'Ready',
+  paused: 'Paused',
+  unreadable: 'Unreadable',
+};
+
 const BLUETOOTH_LABELS = {
   available: 'On',
   denied: 'Denied',
@@ -45,6 +51,12 @@ export function DeviceSection() {
           />
         </label>
       ))}
+      <SelectRow
+        label="Database"
+        value={switches.databaseMode}
+        optionLabels={DATABASE_LABELS}
+        onChange={databaseMode => setSwitches({databaseMode})}
+      />
       <SelectRow
         label="Bluetooth"
         value={switches.bluetoothAvailability}

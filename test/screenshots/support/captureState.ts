@@ -1,6 +1,7 @@
 import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
+import {expectAccessibleControls} from '../../e2e/support/accessibility';
 import {writeContactSheet} from './contactSheet';
 import type {Capture} from './contactSheet';
 import {
@@ -38,13 +39,30 @@ async function takeStableScreenshot(page: Page): Promise<Buffer> {
   return image;
 }
 
+/** Runs in the page. */
+function scrollNearTop(element: Element): void {
+  let container = element.parentElement;
+  while (container && getComputedStyle(container).overflowY !== 'auto') {
+    container = container.parentElement;
+  }
+  const topMargin = 44;
+  if (container) {
+    container.scrollTop +=
+      element.getBoundingClientRect().top -
+      container.getBoundingClientRect().top -
+      topMargin;
+  }
+}
+
 /**
  * Writes each variant of what `page` shows to `screenshots/<stateName>/`, and all of them to the
- * contact sheet `screenshots/<stateName>.png`. It then restores the page's variant.
+ * contact sheet `screenshots/<stateName>.png`. It then restores the page's variant and checks
+ * the controls. Each variant has `scrollTarget` near the top of its scroll view.
  */
 export async function captureState(
   page: Page,
   stateName: string,
+  scrollTarget?: Locator,
 ): Promise<void> {
   const stateDirectory = path.join(OUTPUT_DIRECTORY, stateName);
   await mkdir(stateDirectory, {recursive: true});
@@ -53,12 +71,15 @@ export async function captureState(
     insets: SAFE_AREA_INSETS,
   });
 
+  // A handle outlives the changes of language, which a locator by text does not.
+  const scrollElement = await scrollTarget?.elementHandle();
   const initialVariant = await getCurrentVariant(page);
   const captureRows: Capture[][] = [];
   for (const variants of listVariantRows()) {
     const captures: Capture[] = [];
     for (const variant of variants) {
       await applyVariant(page, variant);
+      await scrollElement?.evaluate(scrollNearTop);
       const variantName = formatVariantName(variant);
       const image = await takeStableScreenshot(page);
       await writeFile(path.join(stateDirectory, `${variantName}.png`), image);
@@ -67,6 +88,7 @@ export async function captureState(
     captureRows.push(captures);
   }
   await applyVariant(page, initialVariant);
+  await expectAccessibleControls(page, stateName);
   await writeContactSheet(
     page.context().browser()!,
     captureRows,

@@ -21,10 +21,7 @@ export async function writeContactSheet(
   captureRows: Capture[][],
   outputPath: string,
 ): Promise<void> {
-  // A few captures are easier to compare side by side.
-  const captures = captureRows.flat();
-  const rows = captures.length <= 4 ? [captures] : captureRows;
-  const body = rows
+  const body = captureRows
     .map(row => `<div>${row.map(renderCapture).join('')}</div>`)
     .join('');
   const page = await browser.newPage();

@@ -8,55 +8,39 @@ export interface Variant {
   language: Language;
 }
 
-const VIEWPORTS_BY_WIDTH = {
-  390: {width: 390, height: 844},
-  320: {width: 320, height: 568},
-};
+const VIEWPORTS = [
+  {width: 390, height: 844},
+  {width: 320, height: 568},
+];
+const TEXT_PERCENTS = [100, 130];
+const THEMES = ['light', 'dark'] as const;
+const LANGUAGES = ['en', 'ml', 'ta'] as const;
 
-/** Reads the comma-separated environment variable `name`. */
-function selectValues<const Value>(
-  name: string,
-  allowedValues: Value[],
-  defaultValues = allowedValues,
-): Value[] {
-  const setting = process.env[name];
-  if (!setting) {
-    return defaultValues;
-  }
-  return setting.split(',').map(text => {
-    const value = allowedValues.find(
-      allowed => String(allowed) === text.trim(),
+/** One row for each combination of viewport and text size. */
+const VARIANT_ROWS: Variant[][] = VIEWPORTS.flatMap(viewport =>
+  TEXT_PERCENTS.map(textPercent =>
+    THEMES.flatMap(theme =>
+      LANGUAGES.map(language => ({viewport, textPercent, theme, language})),
+    ),
+  ),
+);
+
+function parseVariantName(name: string): Variant {
+  const variant = VARIANT_ROWS.flat().find(
+    candidate => formatVariantName(candidate) === name.trim(),
+  );
+  if (!variant) {
+    throw new Error(
+      `SCREENSHOT_VARIANTS takes names such as 390-light-en or 320-dark-ta-text130, not '${name}'`,
     );
-    if (value === undefined) {
-      throw new Error(
-        `${name} accepts ${allowedValues.join(', ')}, not '${text}'`,
-      );
-    }
-    return value;
-  });
+  }
+  return variant;
 }
 
-/** Returns the selected variants, with one row for each size. */
+/** Returns the variants that `SCREENSHOT_VARIANTS` names as one row, or else every variant. */
 export function listVariantRows(): Variant[][] {
-  const widths = selectValues('SCREENSHOT_WIDTHS', [390, 320]);
-  const textPercents = selectValues(
-    'SCREENSHOT_TEXT_PERCENTS',
-    [100, 130],
-    [100],
-  );
-  const themes = selectValues('SCREENSHOT_THEMES', ['light', 'dark']);
-  const languages = selectValues('SCREENSHOT_LANGUAGES', ['en', 'ml', 'ta']);
-  const sizes = widths.flatMap(width =>
-    textPercents.map(textPercent => ({
-      viewport: VIEWPORTS_BY_WIDTH[width],
-      textPercent,
-    })),
-  );
-  return sizes.map(size =>
-    themes.flatMap(theme =>
-      languages.map(language => ({...size, theme, language})),
-    ),
-  );
+  const names = process.env.SCREENSHOT_VARIANTS;
+  return names ? [names.split(',').map(parseVariantName)] : VARIANT_ROWS;
 }
 
 export function formatVariantName({
