@@ -6,5 +6,8 @@ type Translated<Source> = {
     : Translated<Source[Key]>;
 };
 
-/** The English namespaces and keys, with any text as values. */
+/**
+ * The English namespaces and keys, with any text as values. Annotate each namespace's object
+ * literal with it: TypeScript reports an excess key only there.
+ */
 export type Locale = Translated<typeof en>;

@@ -11,10 +11,14 @@ from app.models.enums import Language, Stage
 from app.models.facility import Facility
 from app.models.lot import Lot
 
-DEFAULT_TEMPLATES_PATH = Path(__file__).with_name("default_templates.json")
-DEFAULT_TEMPLATES = TypeAdapter(dict[Language, dict[Stage, str]]).validate_json(
-    DEFAULT_TEMPLATES_PATH.read_bytes()
-)
+
+def load_stage_texts(file_name: str) -> dict[Language, dict[Stage, str]]:
+    content = Path(__file__).with_name(file_name).read_bytes()
+    return TypeAdapter(dict[Language, dict[Stage, str]]).validate_json(content)
+
+
+DEFAULT_TEMPLATES = load_stage_texts("default_templates.json")
+STAGE_NAMES = load_stage_texts("stage_names.json")
 
 VARIABLE_NAMES = ["name", "code", "stage", "rawKg", "dryKg"]
 VARIABLE_PATTERN = re.compile(r"\{([^{}]*)\}")
@@ -25,27 +29,6 @@ WHATSAPP_VARIABLE_NAMES = {
     Stage.DRIED: ["name", "code", "rawKg", "dryKg"],
     Stage.READY: ["name", "code", "dryKg"],
     Stage.PICKED_UP: ["name", "code", "dryKg"],
-}
-
-STAGE_NAMES = {
-    Language.ENGLISH: {
-        Stage.RECEIVED: "Received",
-        Stage.DRIED: "Dried",
-        Stage.READY: "Ready",
-        Stage.PICKED_UP: "Picked up",
-    },
-    Language.MALAYALAM: {
-        Stage.RECEIVED: "ലഭിച്ചു",
-        Stage.DRIED: "ഉണങ്ങി",
-        Stage.READY: "തയ്യാർ",
-        Stage.PICKED_UP: "കൈമാറി",
-    },
-    Language.TAMIL: {
-        Stage.RECEIVED: "பெறப்பட்டது",
-        Stage.DRIED: "உலர்ந்தது",
-        Stage.READY: "தயார்",
-        Stage.PICKED_UP: "ஒப்படைத்தது",
-    },
 }
 
 

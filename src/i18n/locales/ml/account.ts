@@ -1,4 +1,6 @@
-export const account = {
+import type {Locale} from '../../types';
+
+export const account: Locale['account'] = {
   title: 'അക്കൗണ്ട്',
   language: 'ഭാഷ',
   theme: 'തീം',

@@ -1,4 +1,6 @@
-export const auth = {
+import type {Locale} from '../../types';
+
+export const auth: Locale['auth'] = {
   signIn: {
     tagline: 'നിങ്ങളുടെ ഏലം ഡ്രയർ യൂണിറ്റിലെ ലോട്ടും തൂക്കവും കണക്കും.',
     setUpTitle: 'പുതിയ യൂണിറ്റ്',

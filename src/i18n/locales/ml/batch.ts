@@ -1,4 +1,6 @@
-export const batch = {
+import type {Locale} from '../../types';
+
+export const batch: Locale['batch'] = {
   title: 'ഒന്നിച്ച് മാറ്റുക',
   selectedCount: '{{selectedCount}} എണ്ണം',
   selectAll: 'എല്ലാം',

@@ -1,4 +1,6 @@
-export const csv = {
+import type {Locale} from '../../types';
+
+export const csv: Locale['csv'] = {
   import: {
     title: 'കസ്റ്റമർ ഇംപോർട്ട്',
     introTitle: 'കസ്റ്റമർ ലിസ്റ്റ് ഒന്നിച്ച് ചേർക്കാം',

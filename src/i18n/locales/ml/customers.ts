@@ -1,4 +1,6 @@
-export const customers = {
+import type {Locale} from '../../types';
+
+export const customers: Locale['customers'] = {
   noPhone: 'ഫോൺ ഇല്ല',
   list: {
     search: 'പേരോ ഫോണോ തിരയുക',

@@ -1,4 +1,6 @@
-export const errors = {
+import type {Locale} from '../../types';
+
+export const errors: Locale['errors'] = {
   network_unreachable: 'കണക്ഷനില്ല. ഇന്റർനെറ്റ് നോക്കി വീണ്ടും ശ്രമിക്കുക.',
   storage_failed:
     'ഫോണിലെ സ്റ്റോറേജ് ഉപയോഗിക്കാനായില്ല. കുറച്ച് സ്ഥലം ഒഴിച്ച് വീണ്ടും ശ്രമിക്കുക.',

@@ -1,4 +1,6 @@
-export const intake = {
+import type {Locale} from '../../types';
+
+export const intake: Locale['intake'] = {
   title: 'പുതിയ ലോട്ട്',
   previousLot: 'മുൻ ലോട്ട്: {{code}}',
   customer: 'കസ്റ്റമർ',

@@ -1,4 +1,6 @@
-export const ledger = {
+import type {Locale} from '../../types';
+
+export const ledger: Locale['ledger'] = {
   fields: {
     amount: 'തുക',
     method: 'രീതി',

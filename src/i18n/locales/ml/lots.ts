@@ -1,4 +1,6 @@
-export const lots = {
+import type {Locale} from '../../types';
+
+export const lots: Locale['lots'] = {
   figures: {
     raw: 'പച്ച',
     dry: 'ഉണക്ക',
@@ -11,7 +13,7 @@ export const lots = {
     usualRatio: 'പതിവ് അനുപാതം {{ratio}}',
     bagCount_one: '{{count}} ചാക്ക്',
     bagCount_other: '{{count}} ചാക്ക്',
-    chamber: 'ചേംബർ {{chamber}}',
+    chamber: 'ചേംബർ\u00a0{{chamber}}',
   },
   actions: {
     advanceStage: 'അടുത്ത ഘട്ടം',

@@ -1,4 +1,6 @@
-export const messages = {
+import type {Locale} from '../../types';
+
+export const messages: Locale['messages'] = {
   title: 'മെസേജുകൾ',
   empty: 'ഈ ലോട്ടിന് മെസേജൊന്നും അയച്ചിട്ടില്ല.',
   preview: {

@@ -1,4 +1,6 @@
-export const navigation = {
+import type {Locale} from '../../types';
+
+export const navigation: Locale['navigation'] = {
   menu: 'മെനു',
   accountHint: 'ഭാഷ, തീം, ലോഗൗട്ട്',
   routes: {

@@ -1,4 +1,6 @@
-export const outbox = {
+import type {Locale} from '../../types';
+
+export const outbox: Locale['outbox'] = {
   title: 'സിങ്ക്',
   syncNow: 'സിങ്ക് ചെയ്യുക',
   syncFinished: 'സിങ്ക് കഴിഞ്ഞു',

@@ -1,4 +1,6 @@
-export const photos = {
+import type {Locale} from '../../types';
+
+export const photos: Locale['photos'] = {
   title: 'ഫോട്ടോകൾ',
   add: 'ഫോട്ടോ ചേർക്കുക',
   sources: {camera: 'ഫോട്ടോ എടുക്കുക', gallery: 'ഗാലറിയിൽ നിന്ന്'},

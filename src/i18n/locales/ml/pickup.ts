@@ -1,4 +1,6 @@
-export const pickup = {
+import type {Locale} from '../../types';
+
+export const pickup: Locale['pickup'] = {
   title: 'കൈമാറൽ',
   empty: 'കൈമാറാൻ തയ്യാറായ ലോട്ടുകളില്ല',
   handOver: 'കൈമാറാൻ',

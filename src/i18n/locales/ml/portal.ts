@@ -1,4 +1,6 @@
-export const portal = {
+import type {Locale} from '../../types';
+
+export const portal: Locale['portal'] = {
   balance: {
     owes: 'നിങ്ങൾ അടയ്ക്കാനുള്ളത്',
     credit: 'നിങ്ങൾ അധികം അടച്ചത്',

@@ -1,4 +1,6 @@
-export const printing = {
+import type {Locale} from '../../types';
+
+export const printing: Locale['printing'] = {
   actions: {
     print: 'പ്രിന്റ്',
     shareAsText: 'മെസേജായി അയയ്ക്കുക',

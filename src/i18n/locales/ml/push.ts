@@ -1,4 +1,6 @@
-export const push = {
+import type {Locale} from '../../types';
+
+export const push: Locale['push'] = {
   channelName: 'ലോട്ട് അറിയിപ്പുകൾ',
   title: 'അറിയിപ്പുകൾ',
   turnOn: 'അറിയിപ്പ് ഓണാക്കുക',

@@ -1,4 +1,6 @@
-export const reports = {
+import type {Locale} from '../../types';
+
+export const reports: Locale['reports'] = {
   title: 'റിപ്പോർട്ട്',
   lotCount_one: '{{formattedCount}} ലോട്ട്',
   lotCount_other: '{{formattedCount}} ലോട്ട്',

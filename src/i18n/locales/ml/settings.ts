@@ -1,4 +1,6 @@
-export const settings = {
+import type {Locale} from '../../types';
+
+export const settings: Locale['settings'] = {
   title: 'സെറ്റിങ്സ്',
   saved: 'സേവ് ചെയ്തു',
   groups: {

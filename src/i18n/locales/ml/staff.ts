@@ -1,4 +1,6 @@
-export const staff = {
+import type {Locale} from '../../types';
+
+export const staff: Locale['staff'] = {
   title: 'സ്റ്റാഫ്',
   invite: 'സ്റ്റാഫിനെ ക്ഷണിക്കുക',
   groups: {active: 'നിലവിലുള്ളവർ', pending: 'ക്ഷണം കിട്ടിയവർ'},

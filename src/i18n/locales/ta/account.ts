@@ -1,4 +1,6 @@
-export const account = {
+import type {Locale} from '../../types';
+
+export const account: Locale['account'] = {
   title: 'அக்கவுண்ட்',
   language: 'மொழி',
   theme: 'தீம்',

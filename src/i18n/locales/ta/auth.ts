@@ -1,4 +1,6 @@
-export const auth = {
+import type {Locale} from '../../types';
+
+export const auth: Locale['auth'] = {
   signIn: {
     tagline: 'உங்கள் ஏலக்காய் டிரையர் யூனிட்டின் லாட், எடை, கணக்கு.',
     setUpTitle: 'புதிய யூனிட்',

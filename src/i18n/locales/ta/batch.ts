@@ -1,4 +1,6 @@
-export const batch = {
+import type {Locale} from '../../types';
+
+export const batch: Locale['batch'] = {
   title: 'மொத்தமாக மாற்று',
   selectedCount: '{{selectedCount}} தேர்வு',
   selectAll: 'எல்லாம்',

@@ -1,4 +1,6 @@
-export const common = {
+import type {Locale} from '../../types';
+
+export const common: Locale['common'] = {
   appName: 'Elakka',
   actions: {
     back: 'பின்செல்',

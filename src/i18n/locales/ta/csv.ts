@@ -1,4 +1,6 @@
-export const csv = {
+import type {Locale} from '../../types';
+
+export const csv: Locale['csv'] = {
   import: {
     title: 'கஸ்டமர் இம்போர்ட்',
     introTitle: 'கஸ்டமர்களை மொத்தமாகச் சேர்க்கலாம்',

@@ -1,4 +1,6 @@
-export const customers = {
+import type {Locale} from '../../types';
+
+export const customers: Locale['customers'] = {
   noPhone: 'போன் இல்லை',
   list: {
     search: 'பெயர் / போன் தேடு',

@@ -1,4 +1,6 @@
-export const errors = {
+import type {Locale} from '../../types';
+
+export const errors: Locale['errors'] = {
   network_unreachable: 'இணைப்பு இல்லை. இன்டர்நெட்டைச் சரிபார்த்து மீண்டும் முயலவும்.',
   storage_failed:
     'போனின் சேமிப்பிடத்தைப் பயன்படுத்த முடியவில்லை. சிறிது இடம் ஒதுக்கி மீண்டும் முயலவும்.',

@@ -1,3 +1,4 @@
+import type {Locale} from '../../types';
 import {account} from './account';
 import {auth} from './auth';
 import {batch} from './batch';
@@ -20,7 +21,7 @@ import {reports} from './reports';
 import {settings} from './settings';
 import {staff} from './staff';
 
-export const ta = {
+export const ta: Locale = {
   account,
   auth,
   batch,

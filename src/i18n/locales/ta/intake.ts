@@ -1,4 +1,6 @@
-export const intake = {
+import type {Locale} from '../../types';
+
+export const intake: Locale['intake'] = {
   title: 'புதிய லாட்',
   previousLot: 'கடைசி லாட்: {{code}}',
   customer: 'கஸ்டமர்',

@@ -1,4 +1,6 @@
-export const lots = {
+import type {Locale} from '../../types';
+
+export const lots: Locale['lots'] = {
   figures: {
     raw: 'பச்சை',
     dry: 'உலர்',
@@ -11,7 +13,7 @@ export const lots = {
     usualRatio: 'வழக்க விகிதம் {{ratio}}',
     bagCount_one: '{{count}} மூட்டை',
     bagCount_other: '{{count}} மூட்டை',
-    chamber: 'சேம்பர் {{chamber}}',
+    chamber: 'சேம்பர்\u00a0{{chamber}}',
   },
   actions: {
     advanceStage: 'அடுத்த நிலை',

@@ -1,4 +1,6 @@
-export const messages = {
+import type {Locale} from '../../types';
+
+export const messages: Locale['messages'] = {
   title: 'செய்திகள்',
   empty: 'இந்த லாட் பற்றிச் செய்தி எதுவும் அனுப்பவில்லை.',
   preview: {

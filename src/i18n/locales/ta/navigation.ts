@@ -1,4 +1,6 @@
-export const navigation = {
+import type {Locale} from '../../types';
+
+export const navigation: Locale['navigation'] = {
   menu: 'மெனு',
   accountHint: 'மொழி, தீம், வெளியேறு',
   routes: {

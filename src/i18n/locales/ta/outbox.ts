@@ -1,4 +1,6 @@
-export const outbox = {
+import type {Locale} from '../../types';
+
+export const outbox: Locale['outbox'] = {
   title: 'சிங்க்',
   syncNow: 'சிங்க் செய்',
   syncFinished: 'சிங்க் முடிந்தது',

@@ -1,4 +1,6 @@
-export const photos = {
+import type {Locale} from '../../types';
+
+export const photos: Locale['photos'] = {
   title: 'போட்டோக்கள்',
   add: 'போட்டோ சேர்',
   sources: {camera: 'போட்டோ எடு', gallery: 'கேலரியிலிருந்து'},

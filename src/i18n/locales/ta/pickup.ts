@@ -1,4 +1,6 @@
-export const pickup = {
+import type {Locale} from '../../types';
+
+export const pickup: Locale['pickup'] = {
   title: 'ஒப்படைப்பு',
   empty: 'ஒப்படைக்க எந்த லாட்டும் தயாராக இல்லை',
   handOver: 'ஒப்படைக்க',

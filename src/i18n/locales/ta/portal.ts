@@ -1,4 +1,6 @@
-export const portal = {
+import type {Locale} from '../../types';
+
+export const portal: Locale['portal'] = {
   balance: {
     owes: 'நீங்கள் தர வேண்டியது',
     credit: 'கூடுதலாகச் செலுத்தியது',

@@ -1,4 +1,6 @@
-export const printing = {
+import type {Locale} from '../../types';
+
+export const printing: Locale['printing'] = {
   actions: {
     print: 'பிரிண்ட்',
     shareAsText: 'செய்தியாகப் பகிர்',

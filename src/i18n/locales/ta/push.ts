@@ -1,4 +1,6 @@
-export const push = {
+import type {Locale} from '../../types';
+
+export const push: Locale['push'] = {
   channelName: 'லாட் அறிவிப்புகள்',
   title: 'அறிவிப்புகள்',
   turnOn: 'அறிவிப்பை ஆன் செய்',

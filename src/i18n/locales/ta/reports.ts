@@ -1,4 +1,6 @@
-export const reports = {
+import type {Locale} from '../../types';
+
+export const reports: Locale['reports'] = {
   title: 'அறிக்கை',
   lotCount_one: '{{formattedCount}} லாட்',
   lotCount_other: '{{formattedCount}} லாட்',

@@ -1,4 +1,6 @@
-export const settings = {
+import type {Locale} from '../../types';
+
+export const settings: Locale['settings'] = {
   title: 'செட்டிங்ஸ்',
   saved: 'சேமிக்கப்பட்டது',
   groups: {

@@ -1,4 +1,6 @@
-export const staff = {
+import type {Locale} from '../../types';
+
+export const staff: Locale['staff'] = {
   title: 'ஊழியர்கள்',
   invite: 'ஊழியரைச் சேர்',
   groups: {active: 'பணியில்', pending: 'அழைக்கப்பட்டோர்'},
