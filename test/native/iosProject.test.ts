@@ -29,6 +29,25 @@ test('keeps App Transport Security on', () => {
   expect(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
 });
 
+test('declares the scene delegate that the iOS 27 SDK requires', () => {
+  expect(
+    infoPlist.UIApplicationSceneManifest.UISceneConfigurations,
+  ).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [
+      {UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate'},
+    ],
+  });
+});
+
+test.each(['AppDelegate.swift', 'SceneDelegate.swift'])(
+  'lists %s as a source of the target',
+  fileName => {
+    expect(readProjectFile('ios/Elakka.xcodeproj/project.pbxproj')).toContain(
+      `/* ${fileName} in Sources */,`,
+    );
+  },
+);
+
 test('registers background fetch during launch', () => {
   expect(readProjectFile('ios/Elakka/AppDelegate.swift')).toContain(
     'TSBackgroundFetch.sharedInstance().didFinishLaunching()',
