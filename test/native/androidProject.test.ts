@@ -71,6 +71,18 @@ test('keeps app data out of cloud backups', () => {
   expect(manifest.application.allowBackup).toBe('false');
 });
 
+test('keeps app data out of a transfer to a new device', () => {
+  const resourceName = manifest.application.dataExtractionRules.slice(1);
+  const rules = readXml(`res/${resourceName}.xml`)['data-extraction-rules'];
+
+  expect(rules['device-transfer'].exclude.map(rule => rule.domain)).toEqual([
+    'root',
+    'file',
+    'database',
+    'sharedpref',
+  ]);
+});
+
 test('has the icon that the notification adapter names', () => {
   expect(readXml('res/drawable/ic_notification.xml')).toHaveProperty('vector');
 });
