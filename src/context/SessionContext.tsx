@@ -1,6 +1,5 @@
 import {
   createContext,
-  useContext,
   useEffect,
   useSyncExternalStore,
   type ReactNode,
@@ -12,6 +11,7 @@ import {
 } from '../services/session/SessionManager';
 import {runBackgroundSync} from '../services/session/backgroundSync';
 import type {Platform} from '../types/platform';
+import {useRequiredContext} from './useRequiredContext';
 
 const SessionContext = createContext<SessionManager | null>(null);
 
@@ -31,15 +31,22 @@ export function SessionProvider({
     );
   }, [platform, sessionManager]);
 
+  // Storage can be locked during a background launch, and be readable when the user opens the app.
+  useEffect(
+    () =>
+      platform.device.subscribeToForeground(isForeground => {
+        if (isForeground) {
+          void sessionManager.restoreSession();
+        }
+      }),
+    [platform, sessionManager],
+  );
+
   return <SessionContext value={sessionManager}>{children}</SessionContext>;
 }
 
 export function useSessionManager(): SessionManager {
-  const sessionManager = useContext(SessionContext);
-  if (!sessionManager) {
-    throw new Error('useSessionManager must be called inside SessionProvider');
-  }
-  return sessionManager;
+  return useRequiredContext(SessionContext, 'SessionProvider');
 }
 
 export function useSessionState(): SessionState {

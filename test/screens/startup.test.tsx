@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {Text} from '../../src/components';
 import {RootErrorBoundary} from '../../src/components/RootErrorBoundary';
 import {createSignedInPlatform} from '../support/offlineDevice';
@@ -42,16 +42,38 @@ test('the first sync names a server failure', async () => {
   ).toBeOnTheScreen();
 });
 
-test('Retry opens a database that failed to open at first', async () => {
-  const platform = await createSignedInPlatform();
-  platform.sqlite.failFromCall(1);
-  await renderApp(platform);
-  await screen.findByText('Elakka can’t open its records');
+describe('a database that failed to open at first', () => {
+  async function renderStorageFailure() {
+    const consoleWarn = jest.spyOn(console, 'warn').mockImplementation();
+    const platform = await createSignedInPlatform();
+    platform.sqlite.failFromCall(1);
+    await renderApp(platform);
+    await screen.findByText('Elakka can’t open its records');
+    consoleWarn.mockRestore();
+    platform.sqlite.restartProcess();
+    return platform;
+  }
 
-  platform.sqlite.restartProcess();
-  await pressButton('Retry');
+  test('opens on Retry', async () => {
+    await renderStorageFailure();
 
-  expect(await screen.findByRole('heading', {name: 'Lots'})).toBeOnTheScreen();
+    await pressButton('Retry');
+
+    expect(
+      await screen.findByRole('heading', {name: 'Lots'}),
+    ).toBeOnTheScreen();
+  });
+
+  test('opens when the app enters the foreground', async () => {
+    const {device} = await renderStorageFailure();
+
+    await act(async () => device.setForeground(false));
+    await act(async () => device.setForeground(true));
+
+    expect(
+      await screen.findByRole('heading', {name: 'Lots'}),
+    ).toBeOnTheScreen();
+  });
 });
 
 test('Retry renders the app again after a render error', async () => {

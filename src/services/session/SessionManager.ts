@@ -230,7 +230,8 @@ export class SessionManager {
   private async guardStorage(task: () => Promise<void>): Promise<void> {
     try {
       await task();
-    } catch {
+    } catch (error) {
+      console.warn('Accessing the session storage failed.', error);
       this.state.setState({status: 'storageFailed'});
     }
   }
