@@ -1,29 +1,22 @@
 import type {Grams, MinorUnits} from '../types/entities';
+import {encodeAmount} from './decimal';
 
 /** Shown for a weight, ratio or yield that does not exist yet. */
 export const MISSING_VALUE = '–';
 const MINUS_SIGN = '−';
+const NO_BREAK_SPACE = '\u00a0';
 
-const TWO_DECIMALS = {minimumFractionDigits: 2, maximumFractionDigits: 2};
-const QUANTITY_FORMAT = new Intl.NumberFormat('en-IN', {
-  maximumFractionDigits: 3,
-});
+// Hermes passes each `Intl` call to the operating system, where it is slow and its spacing
+// differs between versions. Digits are therefore grouped here.
+const THOUSANDS_GROUP_END = /\d(?=(?:\d{3})+$)/g;
+const INDIAN_GROUP_END = /\d(?=(?:\d{2})*\d{3}$)/g;
 
-// Constructing an `Intl.NumberFormat` is far slower than using one.
-const amountFormatCache = new Map<string, Intl.NumberFormat>();
+const symbolsByCurrency = new Map<string, string>();
 
-function getAmountFormat(
-  currency: string,
-  style: 'currency' | 'decimal',
-): Intl.NumberFormat {
-  const cacheKey = `${currency}:${style}`;
-  let format = amountFormatCache.get(cacheKey);
-  if (!format) {
-    const locale = currency === 'INR' ? 'en-IN' : 'en-US';
-    format = new Intl.NumberFormat(locale, {style, currency, ...TWO_DECIMALS});
-    amountFormatCache.set(cacheKey, format);
-  }
-  return format;
+function groupDigits(numberText: string, groupEnd: RegExp): string {
+  return numberText.replace(/\d+/, integerPart =>
+    integerPart.replace(groupEnd, '$&,'),
+  );
 }
 
 /** Returns "₹11,23,000.00", or "−₹50.00" for a negative amount. */
@@ -32,8 +25,10 @@ export function formatAmount(
   currency: string,
 ): string {
   const sign = amountMinor < 0 ? MINUS_SIGN : '';
-  const format = getAmountFormat(currency, 'currency');
-  return sign + format.format(Math.abs(amountMinor) / 100);
+  const symbol = getCurrencySymbol(currency);
+  const separator = /[A-Z]$/.test(symbol) ? NO_BREAK_SPACE : '';
+  const digits = formatPlainAmount(Math.abs(amountMinor), currency);
+  return sign + symbol + separator + digits;
 }
 
 /** Returns "+₹1,000.00" or "−₹600.00". Zero has no sign. */
@@ -49,19 +44,27 @@ export function formatPlainAmount(
   amountMinor: MinorUnits,
   currency: string,
 ): string {
-  const sign = amountMinor < 0 ? '-' : '';
-  const format = getAmountFormat(currency, 'decimal');
-  return sign + format.format(Math.abs(amountMinor) / 100);
+  return groupDigits(
+    encodeAmount(amountMinor),
+    currency === 'INR' ? INDIAN_GROUP_END : THOUSANDS_GROUP_END,
+  );
 }
 
 /** Returns "₹" for INR, or the code itself for a currency without a symbol. */
 export function getCurrencySymbol(currency: string): string {
-  // Hermes on iOS has no `formatToParts`.
-  return formatAmount(0, currency).replace('0.00', '').trim();
+  let symbol = symbolsByCurrency.get(currency);
+  if (symbol === undefined) {
+    // Hermes on iOS has no `formatToParts`.
+    symbol = new Intl.NumberFormat('en-US', {style: 'currency', currency})
+      .format(0)
+      .replace(/\s*0[.0]*$/, '');
+    symbolsByCurrency.set(currency, symbol);
+  }
+  return symbol;
 }
 
 export function formatCount(count: number): string {
-  return QUANTITY_FORMAT.format(count);
+  return groupDigits(String(count), INDIAN_GROUP_END);
 }
 
 /** Returns the options of a plural translation whose number has digit grouping. */
@@ -73,7 +76,7 @@ export function getCountOptions(count: number) {
 export function formatWeight(weightGrams: Grams | null): string {
   return weightGrams === null
     ? MISSING_VALUE
-    : QUANTITY_FORMAT.format(weightGrams / 1000);
+    : groupDigits(formatPlainWeight(weightGrams), INDIAN_GROUP_END);
 }
 
 /** Returns kilograms without grouping, as `parseWeight` reads them back: "1180". */

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import {MAX_AMOUNT_MINOR} from '../../../src/domain/limits';
 import {
   formatAmount,
   formatPlainAmount,
@@ -7,6 +9,7 @@ import {
   formatYieldPercent,
   getCurrencySymbol,
 } from '../../../src/domain/numberFormatting';
+import {PROPERTY_OPTIONS} from '../../support/properties';
 
 test.each([
   [112_300_000, 'INR', '₹11,23,000.00'],
@@ -23,6 +26,26 @@ test.each([
   [0, '₹0.00'],
 ])('signs %d minor units as %s', (amountMinor, expected) => {
   expect(formatSignedAmount(amountMinor, 'INR')).toBe(expected);
+});
+
+test.each([
+  ['INR', 'en-IN'],
+  ['USD', 'en-US'],
+  ['LKR', 'en-US'],
+])('any amount of %s is formatted as in the %s locale', (currency, locale) => {
+  const reference = new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+  });
+
+  fc.assert(
+    fc.property(fc.integer({min: 0, max: MAX_AMOUNT_MINOR}), amountMinor => {
+      expect(formatAmount(amountMinor, currency)).toBe(
+        reference.format(amountMinor / 100),
+      );
+    }),
+    PROPERTY_OPTIONS,
+  );
 });
 
 test('a plain amount has only ASCII characters', () => {
