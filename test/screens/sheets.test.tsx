@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Modal} from 'react-native';
 import {
   BottomSheet,
@@ -15,6 +15,12 @@ function listPresentedModals() {
   return screen
     .UNSAFE_queryAllByType(Modal)
     .map(modal => modal.props['aria-label']);
+}
+
+function dragHeading(distance: number) {
+  const heading = screen.getByRole('heading');
+  fireEvent(heading, 'responderGrant', {nativeEvent: {pageY: 0}});
+  fireEvent(heading, 'responderRelease', {nativeEvent: {pageY: distance}});
 }
 
 function SiblingSheets() {
@@ -105,3 +111,26 @@ test('a changed form sheet closes only after Discard', async () => {
 
   await waitFor(() => expect(onClose).toHaveBeenCalled());
 });
+
+test('a long downward drag closes a sheet', async () => {
+  const onClose = jest.fn();
+  await renderComponent(<BottomSheet isOpen title="Sheet" onClose={onClose} />);
+
+  dragHeading(120);
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test.each([30, -120])(
+  'a drag of %d points leaves a sheet open',
+  async distance => {
+    const onClose = jest.fn();
+    await renderComponent(
+      <BottomSheet isOpen title="Sheet" onClose={onClose} />,
+    );
+
+    dragHeading(distance);
+
+    expect(onClose).not.toHaveBeenCalled();
+  },
+);

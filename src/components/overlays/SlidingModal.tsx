@@ -2,6 +2,7 @@ import {
   createContext,
   memo,
   useContext,
+  useMemo,
   useState,
   type PropsWithChildren,
 } from 'react';
@@ -51,22 +52,28 @@ export function SlidingModal({
 }: SlidingModalProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const slideDimension = edge === 'bottom' ? 'height' : 'width';
   const windowSize = useWindowDimensions();
-  const [panelSize, setPanelSize] = useState<{width: number; height: number}>(
-    windowSize,
+  const [slideDistance, setSlideDistance] = useState(
+    windowSize[slideDimension],
   );
   const isOpen = useContext(IsParentOpenContext) && isOpenRequested;
   const {phase, progress, nestedQueue, finishDismissal} =
     useModalTransition(isOpen);
+  // A new interpolation would detach the native animation from its view at each render.
+  const offset = useMemo(
+    () =>
+      progress.interpolate({
+        inputRange: [0, 1],
+        outputRange: [edge === 'bottom' ? slideDistance : -slideDistance, 0],
+      }),
+    [progress, edge, slideDistance],
+  );
 
   if (phase === 'hidden') {
     return null;
   }
 
-  const offset = progress.interpolate({
-    inputRange: [0, 1],
-    outputRange: [edge === 'bottom' ? panelSize.height : -panelSize.width, 0],
-  });
   const transform = [
     edge === 'bottom' ? {translateY: offset} : {translateX: offset},
   ];
@@ -93,7 +100,9 @@ export function SlidingModal({
         <Animated.View
           aria-hidden={!isOpen}
           onAccessibilityEscape={onClose}
-          onLayout={event => setPanelSize(event.nativeEvent.layout)}
+          onLayout={event =>
+            setSlideDistance(event.nativeEvent.layout[slideDimension])
+          }
           style={[panelStyle, !isOpen && styles.closing, {transform}]}>
           <ModalQueueContext value={nestedQueue}>
             <IsParentOpenContext value={isOpen}>

@@ -18,7 +18,7 @@ export function useDragToClose(onClose: () => void) {
     Animated.timing(offset, {
       toValue: 0,
       duration: 150,
-      useNativeDriver: false,
+      useNativeDriver: true,
     }).start();
 
   const dragHandlers: ViewProps = {

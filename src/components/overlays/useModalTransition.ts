@@ -44,7 +44,7 @@ export function useModalTransition(isOpen: boolean) {
       toValue: isOpen ? 1 : 0,
       duration,
       easing: Easing.out(Easing.cubic),
-      useNativeDriver: false,
+      useNativeDriver: true,
     });
     animation.start(({finished}) => {
       if (finished && !isOpen) {

@@ -5,6 +5,9 @@ import {runWithPhoneLock} from './phoneLock';
 // Chromium logs this for every 4xx and 5xx response, including those that the app handles.
 const HTTP_STATUS_MESSAGE =
   /^Failed to load resource: the server responded with a status of/;
+// react-native-web has no native animation driver, and animates in JavaScript.
+const NATIVE_DRIVER_MESSAGE = /^Animated: `useNativeDriver` is not supported/;
+const EXPECTED_MESSAGES = [HTTP_STATUS_MESSAGE, NATIVE_DRIVER_MESSAGE];
 
 /** One installation of the app, with its own storage and fakes. */
 export class Device {
@@ -19,7 +22,10 @@ export class Device {
     );
     page.on('console', message => {
       const isProblem = ['error', 'warning'].includes(message.type());
-      if (isProblem && !HTTP_STATUS_MESSAGE.test(message.text())) {
+      const isExpected = EXPECTED_MESSAGES.some(pattern =>
+        pattern.test(message.text()),
+      );
+      if (isProblem && !isExpected) {
         this.consoleProblems.push(message.text());
       }
     });
