@@ -23,6 +23,8 @@ export function RootStack() {
       screenOptions={({route}) => ({
         headerShown: false,
         animation: isDrawerRoute(route.name) ? 'none' : 'default',
+        // From iOS 26 a swipe anywhere goes back, including the one that closes a row's actions.
+        gestureEnabled: !isDrawerRoute(route.name),
       })}>
       {renderLotRoutes(role)}
       {renderPortalRoutes(role)}

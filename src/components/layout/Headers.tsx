@@ -7,6 +7,7 @@ import {useOpenDrawer} from '../../context/DrawerContext';
 import {makeStyles, SIZES, useColors, type ColorName} from '../../theme';
 import {IconButton, type IconButtonProps} from '../controls/IconButton';
 import {Text} from '../display/Text';
+import {useAndroidBackButton} from './useAndroidBackButton';
 
 const MAX_HEADER_FONT_SCALE = 1.3;
 // A longer title, such as an estate's name or a translation, gets smaller type.
@@ -117,7 +118,7 @@ export function DrawerHeader({children, ...headerProps}: HeaderProps) {
 interface NestedHeaderProps extends HeaderProps {
   /** Forms use `close`. */
   backIcon?: 'arrow-left' | 'close';
-  /** Defaults to going back one screen. */
+  /** Also handles Android's back button. Defaults to going back one screen. */
   onBack?(): void;
 }
 
@@ -132,6 +133,7 @@ export function NestedHeader({
   const styles = useStyles();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  useAndroidBackButton(isFocused ? onBack : undefined);
   return (
     <HeaderBar
       headerColors={NESTED_COLORS}
