@@ -113,6 +113,7 @@ function listenForTaps(): Notifications['subscribeToTaps'] {
 export function createNotifications(): Notifications {
   return {
     displayNotification,
+    clearNotifications: () => notifee.cancelDisplayedNotifications(),
     subscribeToTaps: listenForTaps(),
     // Android reports a permission that was never requested as denied.
     async getPermissionStatus() {

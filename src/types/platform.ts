@@ -126,6 +126,8 @@ export interface Notifications {
   requestPermission(): Promise<PermissionStatus>;
   /** Resolves to false if the system would not show it. */
   displayNotification(notification: LocalNotification): Promise<boolean>;
+  /** Removes the app's notifications from the system's list. */
+  clearNotifications(): Promise<void>;
   /** Reports each tap, including the one that launched the app. */
   subscribeToTaps(listener: (lotId: string) => void): Unsubscribe;
 }

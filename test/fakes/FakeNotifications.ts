@@ -37,4 +37,8 @@ export class FakeNotifications extends FakePermission implements Notifications {
     this.displayEvents.emit(notification);
     return true;
   }
+
+  async clearNotifications(): Promise<void> {
+    this.displayedNotifications.length = 0;
+  }
 }

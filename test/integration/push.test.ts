@@ -65,6 +65,16 @@ test('a failed acknowledgement is repeated without a second alert', async () => 
   expect(notifications.displayedNotifications).toHaveLength(1);
 });
 
+test('leaving a membership clears its displayed pushes', async () => {
+  await sendPush();
+  await device.runSyncAndTasks();
+  expect(notifications.displayedNotifications).toHaveLength(1);
+
+  await device.sessionManager.signOut(device.workspace);
+
+  expect(notifications.displayedNotifications).toEqual([]);
+});
+
 test('a sync without changes makes no push request', async () => {
   const {requests} = device.platform.network;
   const previousCount = requests.length;

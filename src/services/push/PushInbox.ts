@@ -16,6 +16,7 @@ export class PushInbox {
   /** Null until the server has been told either way. */
   private isRegistered: boolean | null = null;
   private isStale = true;
+  private isClosed = false;
 
   constructor(platform: Platform, api: ApiClient) {
     this.platform = platform;
@@ -30,6 +31,16 @@ export class PushInbox {
   /** Never rejects: the next refresh repeats what failed. */
   requestRefresh(): Promise<void> {
     return this.runner.requestRun();
+  }
+
+  /** Clears the notifications, because their lots exist only in this membership. Never rejects. */
+  async close(): Promise<void> {
+    this.isClosed = true;
+    await this.platform.notifications
+      .clearNotifications()
+      .catch(error =>
+        console.warn('Clearing the notifications failed.', error),
+      );
   }
 
   private async executeRun(): Promise<void> {
@@ -83,6 +94,9 @@ export class PushInbox {
   ): Promise<boolean> {
     // A background wake has no React tree to have set the language.
     const {language} = await loadAppearance(this.platform.preferences);
+    if (this.isClosed) {
+      return false;
+    }
     return this.platform.notifications.displayNotification({
       ...message,
       channelName: i18n.getFixedT(language, 'push')('channelName'),

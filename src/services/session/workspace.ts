@@ -93,6 +93,7 @@ export async function openWorkspace({
       sync.waitUntilIdle(),
       photoUploader.close(),
       photoCache.close(),
+      pushInbox?.close(),
     ]);
     await database.close();
   }
