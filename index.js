@@ -1,6 +1,5 @@
-// Hermes lacks `crypto.getRandomValues` and `Intl.PluralRules`, so the polyfills load first.
+// Hermes lacks `crypto.getRandomValues`, so its polyfill loads before `uuid`.
 import 'react-native-get-random-values';
-import 'intl-pluralrules';
 import {AppRegistry} from 'react-native';
 import App from './App';
 import {name as appName} from './app.json';

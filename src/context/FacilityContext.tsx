@@ -1,13 +1,9 @@
-import {
-  createContext,
-  useContext,
-  useSyncExternalStore,
-  type ReactNode,
-} from 'react';
+import {createContext, useSyncExternalStore, type ReactNode} from 'react';
 import {getPermissions, type Permissions} from '../domain/permissions';
 import type {FacilityProfile} from '../services/session/facilityProfile';
 import type {Facility} from '../types/entities';
 import {useWorkspace} from './WorkspaceContext';
+import {useRequiredContext} from './useRequiredContext';
 
 const FacilityContext = createContext<FacilityProfile | null>(null);
 
@@ -28,13 +24,7 @@ export function FacilityProvider({fallback, children}: FacilityProviderProps) {
 }
 
 export function useFacilityProfile(): FacilityProfile {
-  const profile = useContext(FacilityContext);
-  if (!profile) {
-    throw new Error(
-      'useFacilityProfile must be called inside FacilityProvider',
-    );
-  }
-  return profile;
+  return useRequiredContext(FacilityContext, 'FacilityProvider');
 }
 
 export function useFacility(): Facility {

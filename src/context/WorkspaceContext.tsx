@@ -1,14 +1,9 @@
 import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useState,
-  type ReactNode,
-} from 'react';
+import {createContext, useEffect, useState, type ReactNode} from 'react';
 import {startPostSyncTasks} from '../services/session/postSyncTasks';
 import type {Workspace} from '../services/session/workspace';
 import {startSyncTriggers} from '../services/sync/syncTriggers';
+import {useRequiredContext} from './useRequiredContext';
 
 const WorkspaceContext = createContext<Workspace | null>(null);
 
@@ -59,9 +54,5 @@ export function WorkspaceProvider({
 }
 
 export function useWorkspace(): Workspace {
-  const workspace = useContext(WorkspaceContext);
-  if (!workspace) {
-    throw new Error('useWorkspace must be called inside WorkspaceProvider');
-  }
-  return workspace;
+  return useRequiredContext(WorkspaceContext, 'WorkspaceProvider');
 }

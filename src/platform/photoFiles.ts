@@ -10,8 +10,8 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import type {DownloadResultT} from '@dr.pogodin/react-native-fs';
 import {AxiosHeaders} from 'axios';
-import {v4 as createUuid} from 'uuid';
 import type {PhotoFiles} from '../types/platform';
+import {generateId} from '../utils/generateId';
 import {convertPathToUri, convertUriToPath, joinPath} from './filePaths';
 
 const PHOTO_DIRECTORY = joinPath(DocumentDirectoryPath, 'photos');
@@ -69,7 +69,7 @@ export const photoFiles: PhotoFiles = {
     storePhoto(convertUriToPath(sourceUri), fileName),
 
   async downloadFile(url, headers, fileName) {
-    const temporaryPath = joinPath(CachesDirectoryPath, createUuid());
+    const temporaryPath = joinPath(CachesDirectoryPath, generateId());
     try {
       await downloadImage(url, headers, temporaryPath);
       await storePhoto(temporaryPath, fileName);
