@@ -87,6 +87,7 @@ test('a token that survived a reinstall is discarded', async () => {
 
 test('a keychain read error is not a sign-out', async () => {
   const {owner} = await createScenario();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   jest
     .spyOn(owner.platform.secureStorage, 'getItem')
     .mockRejectedValueOnce(new Error('Keychain is locked'));

@@ -11,11 +11,11 @@ export const STANDARD_HEADINGS: Record<CustomerColumn, string> = {
 
 // Matched against the result of `normalizeHeading`.
 const HEADING_PATTERNS: Record<CustomerColumn, RegExp> = {
-  name: /^(?:(?:full)?name|(?:customer|party|grower|farmer)(?:name)?|പേര്|பெயர்)$/,
+  name: /^(?:(?:full)?name|(?:customer|party|grower|farmer)(?:name)?|പേര്|കസ്റ്റമർ|பெயர்|கஸ்டமர்)$/,
   phone:
-    /^(?:(?:phone|mobile|mob|telephone|contact)(?:no|number)?|ഫോൺ|മൊബൈൽ|தொலைபேசி|கைபேசி)$/,
+    /^(?:(?:phone|mobile|mob|telephone|contact)(?:no|number)?|(?:ഫോൺ|മൊബൈൽ)(?:നമ്പർ)?|போன்(?:எண்)?|தொலைபேசி|கைபேசி)$/,
   balance:
-    /^(?:(?:opening|closing)?balance|(?:balance|amount)?dues?|amount|outstanding|ബാക്കി|பாக்கி|நிலுவை)$/,
+    /^(?:(?:opening|closing)?balance|(?:balance|amount)?dues?|amount|outstanding|(?:മുൻ)?ബാക്കി|കുടിശ്ശിക|பாக்கி|(?:முன்)?நிலுவை)$/,
   notes: /^(?:notes?|remarks?|കുറിപ്പ്|குறிப்பு)$/,
 };
 

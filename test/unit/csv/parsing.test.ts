@@ -35,6 +35,14 @@ test.each([
   ],
   ['Malayalam headings', 'പേര്,ഫോൺ,ബാക്കി\nRavi T.,9000000163,125000.5'],
   [
+    'the app’s Malayalam labels',
+    'കസ്റ്റമർ,ഫോൺ നമ്പർ,മുൻ ബാക്കി\nRavi T.,9000000163,125000.5',
+  ],
+  [
+    'the app’s Tamil labels',
+    'கஸ்டமர்,போன் எண்,முன் நிலுவை\nRavi T.,9000000163,125000.5',
+  ],
+  [
     'a title row with commas above semicolons',
     'Dues, June, 2026\nName;Phone;Balance\nRavi T.;9000000163;125000.5',
   ],
