@@ -14,8 +14,8 @@ from schemathesis.specs.openapi.checks import (
 )
 
 from app.models.base import generate_id
-from tests.fixtures.accounts import create_headers
 from tests.fixtures.sync_items import format_relative_time
+from tests.support import create_headers
 
 CHECKS = [
     not_a_server_error,

@@ -6,7 +6,8 @@ from fastapi.testclient import TestClient
 from app.main import create_app
 from app.models.account import OtpChallenge
 from dev.server.fake_gateways import GatewayMode
-from tests.fixtures.accounts import UNKNOWN_PHONE, AuthApi, get_error, run_concurrently
+from tests.fixtures.accounts import UNKNOWN_PHONE, AuthApi
+from tests.support import get_error, run_concurrently
 
 OTHER_UNKNOWN_PHONE = "+919000000002"
 

@@ -3,7 +3,8 @@ from sqlmodel import select
 
 from app.accounts.jobs import delete_expired_sign_in_rows
 from app.models.account import AuthSession, OtpChallenge, RateLimitCounter
-from tests.fixtures.accounts import UNKNOWN_PHONE, get_error, run_concurrently
+from tests.fixtures.accounts import UNKNOWN_PHONE
+from tests.support import get_error, run_concurrently
 
 pytestmark = pytest.mark.usefixtures("no_resend_interval")
 

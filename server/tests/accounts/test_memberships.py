@@ -4,8 +4,9 @@ from app.accounts.device_suffixes import format_device_suffix
 from app.models.customer import Customer
 from app.models.enums import Role
 from app.models.facility import Member
-from tests.fixtures.accounts import UNKNOWN_PHONE, get_error, run_concurrently
+from tests.fixtures.accounts import UNKNOWN_PHONE
 from tests.fixtures.sync_items import build_edit
+from tests.support import get_error, run_concurrently
 
 pytestmark = pytest.mark.usefixtures("no_resend_interval")
 

@@ -2,7 +2,7 @@ import pytest
 from jose import jwt
 
 from app.models.enums import Role
-from tests.fixtures.accounts import create_headers, get_error
+from tests.support import create_headers, get_error
 
 pytestmark = pytest.mark.usefixtures("no_resend_interval")
 

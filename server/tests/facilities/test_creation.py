@@ -4,7 +4,7 @@ import pytest
 from sqlmodel import select
 
 from app.models.facility import Facility
-from tests.fixtures.accounts import create_headers, get_error, run_concurrently
+from tests.support import create_headers, get_error, run_concurrently
 
 
 def get_only_facility(session):

@@ -1,7 +1,7 @@
 import pytest
 
 from app.models.enums import Role
-from tests.fixtures.accounts import get_error, run_concurrently
+from tests.support import get_error, run_concurrently
 
 INVITE = {"name": "Biju", "phone": "+919000000102", "role": "staff"}
 MEMBER_ROUTES = [

@@ -7,7 +7,7 @@ from app.models.enums import Channel, PreferredChannel
 from app.notifications.delivery import deliver_next_message
 from dev.server.fake_gateways import GatewayMode
 from tests.notifications.driver import NotificationDriver
-from tests.notifications.support import wait_until
+from tests.support import wait_until
 
 
 @pytest.fixture

@@ -10,7 +10,7 @@ from urllib.parse import unquote_to_bytes
 
 import pytest
 
-from tests.notifications.support import LOOPBACK_HOST, find_free_ports, wait_until
+from tests.support import LOOPBACK_HOST, find_free_ports, wait_until
 
 BEARERBOX_PATH = Path("/usr/sbin/bearerbox")
 SMSBOX_PATH = Path("/usr/sbin/smsbox")

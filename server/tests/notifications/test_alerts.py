@@ -1,5 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
 from aiosmtpd.controller import Controller
 from aiosmtpd.handlers import Message
@@ -10,7 +8,7 @@ from app.models.notification import GatewayHealth
 from app.notifications.alerts import ALERT_FAILURE_COUNT, ALERT_INTERVAL, send_gateway_alert
 from app.notifications.gateway_health import increment_failure_count
 from dev.server.fake_gateways import GatewayMode
-from tests.notifications.support import LOOPBACK_HOST, find_free_ports, reserve_closed_port
+from tests.support import LOOPBACK_HOST, find_free_ports, reserve_closed_port, run_concurrently
 
 
 class RecordingHandler(Message):
@@ -95,8 +93,7 @@ def test_recovered_gateway_sends_no_email(driver, context, lot, emails):
 def test_concurrent_workers_send_one_email(context, emails):
     record_failures(context)
 
-    with ThreadPoolExecutor() as executor:
-        list(executor.map(send_gateway_alert, [context] * 4))
+    run_concurrently(send_gateway_alert, [context] * 4)
 
     assert len(emails) == 1
 

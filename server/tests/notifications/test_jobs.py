@@ -8,7 +8,7 @@ from app.models.enums import Stage
 from app.notifications.jobs import THREADS_PER_CHANNEL
 from app.sync.counter import lock_facility
 from dev.server.fake_gateways import GatewayMode
-from tests.notifications.support import wait_until
+from tests.support import wait_until
 
 STAGES = [Stage.RECEIVED, Stage.DRIED, Stage.READY, Stage.PICKED_UP]
 

@@ -10,7 +10,7 @@ from app.gateways.protocols import GatewayError, SmsMessage
 from app.models.enums import Language, Stage
 from app.notifications.settings import NotificationSettings
 from tests.notifications.kannel_server import PASSWORD, UNROUTABLE_PREFIX, USERNAME, run_kannel
-from tests.notifications.support import reserve_closed_port, serve_on_loopback, wait_until
+from tests.support import reserve_closed_port, serve_on_loopback, wait_until
 
 phone_numbers = (f"+9190000{index:05}" for index in count())
 

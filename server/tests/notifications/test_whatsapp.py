@@ -10,13 +10,13 @@ from app.models.enums import Language, Stage
 from app.notifications.settings import NotificationSettings
 from dev.server.fake_gateways import create_fake_gateways
 from tests.notifications.driver import PHONE
-from tests.notifications.support import reserve_closed_port, serve_on_loopback
 from tests.notifications.whatsapp_server import (
     ACCESS_TOKEN,
     PHONE_NUMBER_ID,
     WhatsAppServer,
     build_error_response,
 )
+from tests.support import reserve_closed_port, serve_on_loopback
 
 MESSAGE = WhatsAppMessage(PHONE, Stage.READY, Language.ENGLISH, ["Ravi", "L-0001", "52"], "id.1")
 

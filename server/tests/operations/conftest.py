@@ -2,7 +2,7 @@ import secrets
 
 import pytest
 
-from tests.notifications.support import reserve_closed_port
+from tests.support import reserve_closed_port
 
 
 @pytest.fixture

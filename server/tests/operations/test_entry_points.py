@@ -11,8 +11,8 @@ import httpx
 import pytest
 from sqlalchemy import inspect
 
-from tests.fixtures.accounts import UNKNOWN_PHONE, create_headers, run_concurrently
-from tests.notifications.support import find_free_ports, wait_until
+from tests.fixtures.accounts import UNKNOWN_PHONE
+from tests.support import create_headers, find_free_ports, run_concurrently, wait_until
 
 ROOT_DIRECTORY = Path(__file__).parents[3]
 PYTHON_PATH = os.pathsep.join([str(ROOT_DIRECTORY / "server"), str(ROOT_DIRECTORY)])

@@ -3,7 +3,8 @@ from fastapi.testclient import TestClient
 from pydantic import SecretStr
 
 from app.main import create_app
-from tests.fixtures.accounts import UNKNOWN_PHONE, get_error, run_concurrently
+from tests.fixtures.accounts import UNKNOWN_PHONE
+from tests.support import get_error, run_concurrently
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 

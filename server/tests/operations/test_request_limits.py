@@ -4,7 +4,7 @@ import pytest
 
 from app.core.errors import RateLimitError
 from app.operations.request_limits import KIB, MIB, RequestRateLimiter
-from tests.fixtures.accounts import create_headers, get_error
+from tests.support import create_headers, get_error
 
 CHUNK_SIZE = 64 * KIB
 

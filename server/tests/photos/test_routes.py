@@ -1,5 +1,4 @@
 import errno
-from concurrent.futures import ThreadPoolExecutor
 from decimal import Decimal
 from io import BytesIO
 
@@ -15,6 +14,7 @@ from app.models.photo import Photo
 from app.models.sync import Tombstone
 from app.photos.storage import delete_photo_files
 from tests.photos.builders import build_image
+from tests.support import get_error, run_concurrently
 
 IMAGE = build_image()
 
@@ -26,10 +26,6 @@ def upload_photo(caller, lot_id, content=IMAGE, **fields):
 
 def download_photo(caller, photo):
     return caller.get(f"/photos/{photo.remote_id}")
-
-
-def get_error(response):
-    return response.status_code, response.json()["errorCode"]
 
 
 def list_files(settings):
@@ -150,8 +146,7 @@ class TestRepeatedUpload:
         def upload(photo_id):
             return upload_photo(staff, lot.id, photoId=photo_id).json()
 
-        with ThreadPoolExecutor() as executor:
-            rows = list(executor.map(upload, [generate_id()] * 4))
+        rows = run_concurrently(upload, [generate_id()] * 4)
 
         assert rows == [rows[0]] * 4
         assert len(list_files(settings)) == 1

@@ -1,4 +1,3 @@
-import time
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 
@@ -11,6 +10,7 @@ from app.models.enums import Role
 from app.models.ledger import LedgerEntry
 from tests.fixtures.devices import SyncDevice
 from tests.fixtures.sync_items import build_lot, build_payment, build_transitions
+from tests.support import wait_until
 from tests.sync.server_process import ServerProcess
 
 WRITER_COUNT = 8
@@ -76,10 +76,8 @@ def push_paid_lots(device, customer_id):
 
 
 def wait_for_uncommitted_entries(engine):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
     with engine.connect().execution_options(isolation_level="READ UNCOMMITTED") as connection:
-        while connection.scalar(select(func.count(LedgerEntry.id))) == 0:
-            assert time.monotonic() < deadline, "the push wrote no ledger entry"
+        wait_until(lambda: connection.scalar(select(func.count(LedgerEntry.id))))
 
 
 def test_puller_misses_no_row_of_concurrent_writers(create_device, writers, executor, customer_id):

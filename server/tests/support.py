@@ -1,5 +1,6 @@
 import socket
 import time
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import ExitStack, contextmanager
 from threading import Thread
 
@@ -7,6 +8,19 @@ import uvicorn
 
 LOOPBACK_HOST = "127.0.0.1"
 POLL_INTERVAL_SECONDS = 0.02
+
+
+def create_headers(token):
+    return {"Authorization": f"Bearer {token}"}
+
+
+def get_error(response):
+    return response.status_code, response.json()["errorCode"]
+
+
+def run_concurrently(function, arguments):
+    with ThreadPoolExecutor(len(arguments)) as executor:
+        return list(executor.map(function, arguments))
 
 
 def wait_until(get_value, timeout_seconds=60):
