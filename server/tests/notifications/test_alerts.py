@@ -25,7 +25,9 @@ def emails(settings):
     """The emails that a loopback SMTP server has received."""
     handler = RecordingHandler()
     [port] = find_free_ports(1)
-    controller = Controller(handler, LOOPBACK_HOST, port, server_hostname="localhost")
+    controller = Controller(
+        handler, LOOPBACK_HOST, port, server_hostname="localhost", ready_timeout=60
+    )
     settings.smtp_host = LOOPBACK_HOST
     settings.smtp_port = port
     settings.smtp_security = "none"

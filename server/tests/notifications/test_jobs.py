@@ -16,7 +16,7 @@ STAGES = [Stage.RECEIVED, Stage.DRIED, Stage.READY, Stage.PICKED_UP]
 @pytest.fixture
 def start_worker(settings, gateways):
     """Each worker has its own scheduler and connection pool, as a uvicorn worker does."""
-    job_settings = settings.model_copy(update={"run_jobs": True, "notification_poll_seconds": 0.5})
+    job_settings = settings.model_copy(update={"run_jobs": True, "notification_poll_seconds": 0.2})
     return lambda: TestClient(create_app(job_settings, gateways))
 
 

@@ -8,6 +8,11 @@ from app.models.facility import Member
 from tests.fixtures.sync_items import build_customer
 
 
+@pytest.fixture(autouse=True)
+def shorten_poll_interval(monkeypatch):
+    monkeypatch.setattr("app.sync.live.POLL_INTERVAL_SECONDS", 0.02)
+
+
 @pytest.fixture
 def websocket(client):
     with client.websocket_connect("/sync/live") as websocket:
