@@ -1,3 +1,4 @@
+import struct
 from io import BytesIO
 
 from fastapi import status
@@ -21,7 +22,7 @@ class InvalidImageError(ApiError):
 def read_orientation(image: Image.Image) -> int:
     try:
         orientation = image.getexif().get(ExifTags.Base.Orientation)
-    except IndexError:  # The tag is present and has no value.
+    except (IndexError, SyntaxError, ValueError, struct.error):  # The EXIF data is malformed.
         return UPRIGHT_ORIENTATION
     return orientation if isinstance(orientation, int) else UPRIGHT_ORIENTATION
 

@@ -51,6 +51,14 @@ def test_photo_with_an_empty_exif_tag_is_accepted(empty_tag, expected_size):
     assert image.size == expected_size
 
 
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+@pytest.mark.parametrize("tiff_header", [b"II*\0", b"not TIFF"], ids=["truncated", "invalid"])
+def test_photo_with_a_malformed_exif_header_is_accepted(image_format, tiff_header):
+    content = build_image(image_format, size=(40, 20), exif=b"Exif\0\0" + tiff_header)
+
+    assert open_sanitized_image(content).size == (40, 20)
+
+
 def test_colour_profile_is_kept():
     profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
 
