@@ -28,7 +28,7 @@ from app.notifications.outcomes import (
     record_success,
     reschedule_log,
 )
-from app.notifications.templates import get_whatsapp_parameters
+from app.notifications.templates import get_whatsapp_parameters, render_message
 
 PAID_CHANNELS = [Channel.WHATSAPP, Channel.SMS]
 
@@ -73,7 +73,7 @@ def start_attempt(context: AppContext, locked: LockedLog) -> Attempt | None:
     if customer.phone and not customer.phone.startswith(context.settings.allowed_phone_prefixes):
         usable_channels.discard(Channel.SMS)
 
-    if customer.phone is None or log.text is None or is_cancelled(locked, customer):
+    if customer.phone is None or is_cancelled(locked, customer):
         error = NotificationError.CANCELLED
     elif log.is_awaiting_acknowledgement:
         error = NotificationError.NOT_ACKNOWLEDGED
@@ -86,6 +86,8 @@ def start_attempt(context: AppContext, locked: LockedLog) -> Attempt | None:
     else:
         log.attempt_count += 1
         log.first_attempt_at = log.first_attempt_at or get_current_time()
+        # A weight or a name may have been corrected since the message was queued.
+        log.text = render_message(facility, lot, customer, log.stage)
         locked.counter.stamp_row(log)
         return Attempt(
             log_id=log.id,

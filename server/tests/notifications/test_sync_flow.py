@@ -1,7 +1,13 @@
 """Follows messages from a device's push to its next pull."""
 
 from dev.server.fake_gateways import GatewayMode
-from tests.fixtures.sync_items import build_lot, build_resend, build_transition, build_transitions
+from tests.fixtures.sync_items import (
+    build_lot,
+    build_resend,
+    build_transition,
+    build_transitions,
+    build_weight,
+)
 
 
 def test_stages_recorded_offline_notify_once_each_in_order(
@@ -19,6 +25,19 @@ def test_stages_recorded_offline_notify_once_each_in_order(
     driver.deliver_due_messages()
 
     assert [message.text for message in gateways.messages] == ["Received -", "Dried 52", "Ready 52"]
+
+
+def test_weight_corrected_offline_is_sent_as_corrected(driver, owner_device, lot_id, gateways):
+    driver.update_facility(templates={"dried": "{dryKg} kg"})
+    owner_device.apply_items(
+        build_transition(lot_id, "drying"),
+        build_transition(lot_id, "dried", weightKg="152"),
+        build_weight(lot_id, "dried", "52"),
+    )
+
+    driver.deliver_due_messages()
+
+    assert gateways.messages[-1].text == "52 kg"
 
 
 def test_device_pulls_the_failure_after_three_attempts(driver, owner_device, lot_id, sms_gateway):
