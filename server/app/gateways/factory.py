@@ -39,4 +39,5 @@ def create_gateways(settings: NotificationSettings) -> Gateways:
         sms=create_sms_gateway(settings),
         whatsapp=create_whatsapp_gateway(settings),
         push=InboxPushTransport(),
+        sms_phone_prefixes=settings.allowed_phone_prefixes,
     )

@@ -59,3 +59,5 @@ class Gateways:
     sms: SmsGateway
     whatsapp: WhatsAppGateway | None = None
     push: PushTransport | None = None
+    # The numbers that `sms` may be given.
+    sms_phone_prefixes: tuple[str, ...] = ("+",)

@@ -35,16 +35,15 @@ class ChannelSelector:
     def __init__(self, session: Session, facility: Facility, gateways: Gateways) -> None:
         self._session = session
         self._facility = facility
-        self._available_channels = get_available_channels(gateways)
+        self._gateways = gateways
 
     def get_usable_channels(self, customer: Customer) -> list[Channel]:
         if not accepts_messages(customer):
             return []
         return [
             channel
-            for channel in self._available_channels
-            if self._facility.channels[channel]
-            and (channel != Channel.PUSH or self.find_push_member_id(customer) is not None)
+            for channel in get_available_channels(self._gateways)
+            if self._facility.channels[channel] and self._can_reach_customer(channel, customer)
         ]
 
     def choose_first_channel(self, customer: Customer) -> Channel | None:
@@ -64,6 +63,13 @@ class ChannelSelector:
     def find_push_member_id(self, customer: Customer) -> str | None:
         """Return the member with a registered device signed in with the customer's number."""
         return self._push_member_ids.get((customer.id, customer.phone))
+
+    def _can_reach_customer(self, channel: Channel, customer: Customer) -> bool:
+        if channel == Channel.PUSH:
+            return self.find_push_member_id(customer) is not None
+        if channel == Channel.SMS:
+            return (customer.phone or "").startswith(self._gateways.sms_phone_prefixes)
+        return True
 
     @cached_property
     def _push_member_ids(self) -> dict[tuple[str | None, str | None], str]:

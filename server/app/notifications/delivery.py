@@ -68,16 +68,12 @@ def start_attempt(context: AppContext, locked: LockedLog) -> Attempt | None:
         .where(Lot.id == log.lot_id, Customer.id == log.customer_id)
     ).one()
     selector = ChannelSelector(session, facility, context.gateways)
-    usable_channels = set(selector.get_usable_channels(customer))
-    # Anyone can create a facility, and an SMS abroad can cost the operator a premium rate.
-    if customer.phone and not customer.phone.startswith(context.settings.allowed_phone_prefixes):
-        usable_channels.discard(Channel.SMS)
 
     if customer.phone is None or is_cancelled(locked, customer):
         error = NotificationError.CANCELLED
     elif log.is_awaiting_acknowledgement:
         error = NotificationError.NOT_ACKNOWLEDGED
-    elif log.channel not in usable_channels:
+    elif log.channel not in selector.get_usable_channels(customer):
         error = NotificationError.NO_USABLE_CHANNEL
     elif log.attempt_count >= MAX_ATTEMPT_COUNT:  # A worker stopped during the last attempt.
         error = NotificationError.GATEWAY_REFUSED

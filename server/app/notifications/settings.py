@@ -1,4 +1,4 @@
-from typing import Literal, Self
+from typing import Annotated, Literal, Self
 
 from pydantic import (
     BaseModel,
@@ -7,8 +7,13 @@ from pydantic import (
     PositiveFloat,
     PositiveInt,
     SecretStr,
+    StringConstraints,
+    field_validator,
     model_validator,
 )
+from pydantic_settings import NoDecode
+
+PhonePrefix = Annotated[str, StringConstraints(pattern=r"^\+[0-9]*$")]
 
 # The settings of a group are useless apart, so a partly set group is a mistake.
 SETTING_GROUPS = [
@@ -26,7 +31,7 @@ SETTING_GROUPS = [
 
 
 class NotificationSettings(BaseModel):
-    """Described in docs/notifications.md."""
+    """Described in docs/notifications.md and docs/deployment.md."""
 
     daily_message_limit: PositiveInt = 1000
     notification_poll_seconds: PositiveFloat = 1
@@ -34,6 +39,8 @@ class NotificationSettings(BaseModel):
     notification_retry_delays_seconds: tuple[NonNegativeFloat, NonNegativeFloat] = (10, 30)
     push_acknowledgement_timeout_seconds: PositiveFloat = 45
 
+    # Anyone can create a facility, and an SMS abroad can cost the operator a premium rate.
+    allowed_phone_prefixes: Annotated[tuple[PhonePrefix, ...], NoDecode] = ("+91",)
     kannel_url: HttpUrl | None = None
     kannel_username: str | None = None
     kannel_password: SecretStr | None = None
@@ -55,6 +62,11 @@ class NotificationSettings(BaseModel):
     smtp_sender: str | None = None
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
+
+    @field_validator("allowed_phone_prefixes", mode="before")
+    @classmethod
+    def split_prefixes(cls, value: object) -> object:
+        return value.replace(",", " ").split() if isinstance(value, str) else value
 
     @model_validator(mode="after")
     def reject_incomplete_groups(self) -> Self:

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
@@ -124,13 +125,29 @@ def test_message_goes_to_the_number_that_the_customer_has_now(driver, customer, 
     assert [message.to for message in gateways.messages] == [OTHER_PHONE]
 
 
-def test_no_sms_goes_outside_the_allowed_prefixes(driver, customer, lot):
-    driver.update_row(customer, phone="+447700900123")
-    driver.queue_message(lot)
+class TestNumberOutsideTheSmsPrefixes:
+    @pytest.fixture
+    def gateways(self, gateways):
+        return replace(gateways, sms_phone_prefixes=("+91",))
 
-    driver.drain_queue()
+    @pytest.fixture
+    def customer(self, driver):
+        return driver.create_customer(phone="+447700900123")
 
-    assert driver.get_outcomes() == [("sms", "no_usable_channel")]
+    def test_no_sms_is_sent(self, driver, lot):
+        driver.queue_message(lot)
+
+        driver.drain_queue()
+
+        assert driver.get_outcomes() == [("sms", "no_usable_channel")]
+
+    def test_whatsapp_replaces_the_preferred_sms(self, driver, lot):
+        driver.enable_channels(Channel.WHATSAPP, Channel.SMS)
+        driver.queue_message(lot)
+
+        driver.drain_queue()
+
+        assert driver.get_outcomes() == [("whatsapp", "sent")]
 
 
 def test_channel_that_was_switched_off_falls_back(driver, whatsapp_lot):

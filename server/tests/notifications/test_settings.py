@@ -4,6 +4,10 @@ from app.gateways.factory import create_gateways
 from app.notifications.channels import get_available_channels
 from app.notifications.settings import NotificationSettings
 
+KANNEL_SETTINGS = NotificationSettings(
+    kannel_url="http://127.0.0.1:13013", kannel_username="elakka", kannel_password="password"
+)
+
 
 def test_real_gateways_need_kannel():
     with pytest.raises(ValueError, match="KANNEL_URL"):
@@ -11,11 +15,11 @@ def test_real_gateways_need_kannel():
 
 
 def test_whatsapp_is_unavailable_without_its_settings():
-    settings = NotificationSettings(
-        kannel_url="http://127.0.0.1:13013", kannel_username="elakka", kannel_password="password"
-    )
+    assert get_available_channels(create_gateways(KANNEL_SETTINGS)) == ["push", "sms"]
 
-    assert get_available_channels(create_gateways(settings)) == ["push", "sms"]
+
+def test_real_sms_is_limited_to_india_by_default():
+    assert create_gateways(KANNEL_SETTINGS).sms_phone_prefixes == ("+91",)
 
 
 def test_incomplete_group_names_the_missing_settings():
