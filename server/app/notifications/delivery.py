@@ -102,12 +102,8 @@ def start_attempt(context: AppContext, locked: LockedLog) -> Attempt | None:
 
 
 def is_cancelled(locked: LockedLog, customer: Customer) -> bool:
-    restored_at = locked.counter.restored_at
-    # A row that is queued in a backup was most likely sent after the backup was taken.
-    is_from_backup = restored_at is not None and locked.log.at <= restored_at
     return (
-        is_from_backup
-        or not accepts_messages(customer)
+        not accepts_messages(customer)
         or not is_newest_log(locked)
         or is_message_obsolete(locked.session, locked.log)
     )

@@ -1,9 +1,9 @@
 import pytest
 
-from app.core.clock import get_current_time
 from app.models.enums import PreferredChannel, Stage, StageEventKind
 from app.notifications.queue import scrub_customer_messages
 from app.sync.counter import lock_facility
+from app.sync.restore import start_new_epochs
 from tests.notifications.driver import OTHER_PHONE
 
 
@@ -50,9 +50,8 @@ class TestCancellation:
 
         self.assert_message_is_cancelled(driver)
 
-    def test_restore_cancels_a_message_from_the_backup(self, driver, session, facility):
-        lock_facility(session, facility.id).restored_at = get_current_time()
-        session.commit()
+    def test_restore_cancels_a_message_from_the_backup(self, driver, session):
+        start_new_epochs(session)
 
         self.assert_message_is_cancelled(driver)
 
