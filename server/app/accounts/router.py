@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Request, status
 
-from app.accounts.dependencies import AuthSessionDep, CallerDep
+from app.accounts.dependencies import CallerDep
 from app.accounts.memberships import link_memberships
 from app.accounts.otp import send_otp_code
 from app.accounts.schemas import (
@@ -36,10 +36,10 @@ def verify_code(body: VerifyRequest, session: SessionDep, context: ContextDep) -
 
 @router.post("/switch")
 def switch_membership(
-    body: SwitchRequest, auth_session: AuthSessionDep, session: SessionDep, context: ContextDep
+    body: SwitchRequest, caller: CallerDep, session: SessionDep, context: ContextDep
 ) -> SessionResponse:
     """Issue a token for another membership. The current token stays valid, so a retry is safe."""
-    return switch_session(session, context.settings, auth_session, body.member_id)
+    return switch_session(session, context.settings, caller.auth_session, body.member_id)
 
 
 @router.get("/memberships")
@@ -48,6 +48,6 @@ def list_memberships(caller: CallerDep, session: SessionDep) -> list[Membership]
 
 
 @router.post("/sign-out", status_code=status.HTTP_204_NO_CONTENT)
-def sign_out(auth_session: AuthSessionDep, session: SessionDep) -> None:
+def sign_out(caller: CallerDep, session: SessionDep) -> None:
     """End every session that the caller's number has on this device."""
-    end_device_sessions(session, auth_session)
+    end_device_sessions(session, caller.auth_session)
