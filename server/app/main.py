@@ -66,6 +66,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app = create_api()
     engine = create_database_engine(settings.database_url.get_secret_value())
     app.state.context = AppContext(settings, gateways, engine)
+    app.state.semaphores_by_route_name = {}
     app.add_middleware(GZipMiddleware, compresslevel=6)
     app.add_middleware(RequestLimitMiddleware, settings=settings)
     app.add_middleware(RequestLogMiddleware)

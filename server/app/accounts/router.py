@@ -14,11 +14,15 @@ from app.accounts.schemas import (
 from app.accounts.sessions import end_device_sessions, sign_in, switch_session
 from app.core.client_address import get_client_address
 from app.core.dependencies import ContextDep, SessionDep
+from app.operations.concurrency_limits import limit_concurrency
+
+# Each one waits for the SMS gateway.
+MAX_CONCURRENT_CODE_REQUESTS = 8
 
 router = APIRouter(prefix="/auth", tags=["accounts"])
 
 
-@router.post("/code")
+@router.post("/code", dependencies=[limit_concurrency(MAX_CONCURRENT_CODE_REQUESTS)])
 def request_code(
     body: CodeRequest, request: Request, session: SessionDep, context: ContextDep
 ) -> CodeResponse:

@@ -9,17 +9,20 @@ from app.core.dependencies import ContextDep, SessionDep
 from app.core.errors import ApiError, ErrorCode
 from app.core.field_types import EntityId, Timestamp
 from app.models.enums import Role
+from app.operations.concurrency_limits import limit_concurrency
 from app.photos.images import sanitize_image
 from app.photos.service import derive_photo_id, is_photo_visible, save_photo
 from app.photos.storage import get_photo_path
 from app.sync.rows import PhotoRow
 
 JPEG_MEDIA_TYPE = "image/jpeg"
+# Decoding the largest accepted image takes over 200 MB.
+MAX_CONCURRENT_UPLOADS = 2
 
 router = APIRouter(prefix="/photos", tags=["photos"])
 
 
-@router.post("")
+@router.post("", dependencies=[limit_concurrency(MAX_CONCURRENT_UPLOADS)])
 def upload_photo(
     caller: CallerDep,
     session: SessionDep,
