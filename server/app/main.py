@@ -34,14 +34,20 @@ ROUTERS: list[APIRouter] = [
 ]
 
 
-@asynccontextmanager
-async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    context: AppContext = app.state.context
-    scheduler = BackgroundScheduler(timezone=UTC)
+def create_scheduler(context: AppContext) -> BackgroundScheduler:
+    # By default a run that is one second late is skipped, which costs an hourly job its hour.
+    scheduler = BackgroundScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     if context.settings.run_jobs:
         schedule_account_jobs(scheduler, context)
         schedule_sync_jobs(scheduler, context)
         schedule_notification_jobs(scheduler, context)
+    return scheduler
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = app.state.context
+    scheduler = create_scheduler(context)
     scheduler.start()
     yield
     scheduler.shutdown()
