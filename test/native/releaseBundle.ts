@@ -2,6 +2,7 @@ import {readFile, stat} from 'node:fs/promises';
 import path from 'node:path';
 import {
   PROJECT_DIRECTORY,
+  readProjectFile,
   runInTemporaryDirectory,
   runProgram,
   runReactNativeCli,
@@ -18,6 +19,19 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   linux: 'linux64-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 };
+
+function getHermesFlags(operatingSystem: 'android' | 'ios'): string[] {
+  if (operatingSystem === 'ios') {
+    // React Native's Xcode script has no setting for further flags.
+    return ['-O', '-output-source-map'];
+  }
+  const buildScript = readProjectFile('android/app/build.gradle');
+  const flagList = /hermesFlags = (\[.*\])/.exec(buildScript)?.[1];
+  if (!flagList) {
+    throw new Error('android/app/build.gradle does not set hermesFlags');
+  }
+  return JSON.parse(flagList);
+}
 
 /** Bundles `index.js` and compiles it to Hermes bytecode, as a release build does. */
 export function buildReleaseBundle(
@@ -43,9 +57,8 @@ export function buildReleaseBundle(
       ),
       [
         '-emit-binary',
-        '-O',
         '-w',
-        '-output-source-map',
+        ...getHermesFlags(operatingSystem),
         `-out=${bytecodePath}`,
         bundlePath,
       ],
