@@ -53,6 +53,9 @@ def validate_time_zone(name: str) -> str:
 
 
 NORMALIZED = BeforeValidator(normalize_text)
+# `decimal_places` lets an exponent and any number of trailing zeros through.
+HUNDREDTHS = AfterValidator(lambda value: round(value, 2))
+THOUSANDTHS = AfterValidator(lambda value: round(value, 3))
 DECIMAL_STRING = WithJsonSchema({"type": "string", "pattern": r"^-?[0-9]{1,10}(\.[0-9]{1,3})?$"})
 
 EntityId = Annotated[str, StringConstraints(pattern=UUID_PATTERN, to_lower=True)]
@@ -67,9 +70,15 @@ Label = Annotated[str, StringConstraints(max_length=20), NORMALIZED]
 ShortText = Annotated[str, StringConstraints(max_length=200), NORMALIZED]
 LongText = Annotated[str, StringConstraints(max_length=500), NORMALIZED]
 
-WeightKg = Annotated[Decimal, Field(gt=0, le=MAX_WEIGHT_KG, decimal_places=3), DECIMAL_STRING]
-RatePerKg = Annotated[Decimal, Field(gt=0, le=MAX_RATE_PER_KG, decimal_places=2), DECIMAL_STRING]
-Amount = Annotated[Decimal, Field(ge=-MAX_AMOUNT, le=MAX_AMOUNT, decimal_places=2), DECIMAL_STRING]
+WeightKg = Annotated[
+    Decimal, Field(gt=0, le=MAX_WEIGHT_KG, decimal_places=3), THOUSANDTHS, DECIMAL_STRING
+]
+RatePerKg = Annotated[
+    Decimal, Field(gt=0, le=MAX_RATE_PER_KG, decimal_places=2), HUNDREDTHS, DECIMAL_STRING
+]
+Amount = Annotated[
+    Decimal, Field(ge=-MAX_AMOUNT, le=MAX_AMOUNT, decimal_places=2), HUNDREDTHS, DECIMAL_STRING
+]
 Ratio = Annotated[Decimal, DECIMAL_STRING]
 BagCount = Annotated[int, Field(ge=1, le=999, strict=True)]
 
