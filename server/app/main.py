@@ -17,6 +17,7 @@ from app.facilities.router import router as facilities_router
 from app.gateways.protocols import Gateways
 from app.notifications.jobs import schedule_notification_jobs
 from app.notifications.router import router as notifications_router
+from app.operations.cache_control import CacheControlMiddleware
 from app.operations.request_limits import RequestLimitMiddleware
 from app.operations.request_log import RequestLogMiddleware
 from app.operations.router import router as operations_router
@@ -76,5 +77,6 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.add_middleware(GZipMiddleware, compresslevel=6)
     app.add_middleware(RequestLimitMiddleware, settings=settings)
     app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(CacheControlMiddleware)
     add_error_handlers(app)
     return app

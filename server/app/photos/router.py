@@ -68,5 +68,4 @@ def download_photo(
         raise ApiError(
             status.HTTP_404_NOT_FOUND, ErrorCode.NOT_FOUND, f"photo {remote_id} does not exist"
         )
-    # The app has its own cache, which it erases with the facility's data.
-    return FileResponse(path, media_type=JPEG_MEDIA_TYPE, headers={"Cache-Control": "no-store"})
+    return FileResponse(path, media_type=JPEG_MEDIA_TYPE)
