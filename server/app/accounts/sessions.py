@@ -1,7 +1,8 @@
 from datetime import timedelta
 
 from fastapi import status
-from sqlmodel import Session, col, select
+from sqlalchemy import ColumnElement
+from sqlmodel import Session, and_, col, select
 
 from app.accounts.device_suffixes import assign_device_suffix
 from app.accounts.memberships import is_phone_invited, link_memberships
@@ -22,6 +23,10 @@ NEW_OWNER_SESSION_LIFETIME = timedelta(days=1)
 class NotInvitedError(ApiError):
     def __init__(self) -> None:
         super().__init__(status.HTTP_403_FORBIDDEN, ErrorCode.NOT_INVITED, "phone has no invite")
+
+
+def match_valid_session() -> ColumnElement[bool]:
+    return and_(col(AuthSession.revoked_at).is_(None), AuthSession.expires_at > get_current_time())
 
 
 def sign_in(session: Session, settings: Settings, request: VerifyRequest) -> SessionResponse:
@@ -102,8 +107,7 @@ def find_member_session(
             AuthSession.member_id == member.id,
             AuthSession.device_id == source_session.device_id,
             AuthSession.authenticated_at == source_session.authenticated_at,
-            AuthSession.expires_at > get_current_time(),
-            col(AuthSession.revoked_at).is_(None),
+            match_valid_session(),
         )
     ).first()
 

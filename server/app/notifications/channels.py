@@ -4,7 +4,7 @@ from functools import cached_property
 
 from sqlmodel import Session, col, select
 
-from app.core.clock import get_current_time
+from app.accounts.sessions import match_valid_session
 from app.gateways.protocols import Gateways
 from app.models.account import AuthSession
 from app.models.customer import Customer
@@ -81,8 +81,7 @@ class ChannelSelector:
             .where(
                 Member.facility_id == self._facility.id,
                 col(Member.active),
-                col(AuthSession.revoked_at).is_(None),
-                AuthSession.expires_at > get_current_time(),
+                match_valid_session(),
             )
         )
         with self._session.no_autoflush:
