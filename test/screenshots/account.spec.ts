@@ -9,19 +9,20 @@ test.beforeEach(async ({device, facility}) => {
 
 test('drawer', async ({page, device}) => {
   await device.openDrawer();
-  await captureState(page, 'drawer');
+  await captureState(page, 'account/drawer');
 });
 
 test('account', async ({page, device}) => {
   await device.setSwitches({isCameraDenied: true});
   await openAccountScreen(device);
-  await captureState(page, 'account');
+  await captureState(page, 'account/screen');
 
   const sheets = {
-    'account-language': /^Language English/,
-    'account-camera': /^Camera access/,
-    'account-switch-facility': /^Switch facility/,
-    'account-sign-out': /^Sign out/,
+    'account/language': /^Language English/,
+    'account/theme': /^Theme/,
+    'account/camera-denied': /^Camera access/,
+    'account/switch-facility': /^Switch facility/,
+    'account/sign-out': /^Sign out/,
   };
   for (const [stateName, rowName] of Object.entries(sheets)) {
     await page.getByRole('button', {name: rowName}).click();

@@ -5,24 +5,38 @@ import {
 } from '../e2e/support/accountActions';
 import {test} from '../e2e/support/fixtures';
 import {createFacility, generatePhone} from '../support/TestFacility';
-import {captureState} from './support/captureState';
+import {captureState, captureWhenVisible} from './support/captureState';
 
 test('sign-in', async ({page, device}) => {
   await page.getByRole('textbox', {name: 'Phone number'}).fill('90000 00101');
-  await captureState(page, 'sign-in');
+  await captureState(page, 'auth/sign-in');
 
   await device.setAirplaneMode(true);
   await page.getByRole('button', {name: 'Send code'}).click();
   await page.getByRole('alert').waitFor();
-  await captureState(page, 'sign-in-offline');
+  await captureState(page, 'auth/offline');
 
   await page.getByRole('button', {name: 'Change server address'}).click();
-  await captureState(page, 'sign-in-server-address');
+  await captureState(page, 'auth/server-address');
+});
+
+test('launch', async ({page, device, facility}) => {
+  await device.signIn(facility.owner);
+  await device.setSwitches({databaseMode: 'paused'});
+  await device.restartApp();
+  await page.getByRole('progressbar', {name: 'Loading'}).waitFor();
+  await captureState(page, 'auth/launch');
+});
+
+test('new owner', async ({page}) => {
+  await page.getByRole('button', {name: 'Set up a new facility'}).click();
+  await page.getByRole('button', {name: 'Send code'}).click();
+  await captureWhenVisible(page, 'Enter the phone', 'auth/new-owner-invalid');
 });
 
 test('country code', async ({page}) => {
   await page.getByRole('button', {name: 'Country code'}).click();
-  await captureState(page, 'sign-in-country-code');
+  await captureState(page, 'auth/country-code');
 });
 
 test('ended session', async ({page, device, facility}) => {
@@ -31,26 +45,32 @@ test('ended session', async ({page, device, facility}) => {
   await facility.api.members.removeMember(staff.id);
   await device.runSync();
   await page.getByText('You no longer have access').waitFor();
-  await captureState(page, 'sign-in-ended-session');
+  await captureState(page, 'auth/ended-session');
 });
 
 test('code step', async ({page}) => {
   await requestCode(page, generatePhone());
   await page.getByRole('textbox', {name: '6-digit code'}).fill('482');
-  await captureState(page, 'sign-in-code');
+  await captureState(page, 'auth/code');
+
+  await page.route('**/auth/verify', route =>
+    route.fulfill({status: 400, json: {errorCode: 'otp_incorrect'}}),
+  );
+  await page.getByRole('textbox', {name: '6-digit code'}).fill('482913');
+  await captureWhenVisible(page, 'That code is not right', 'auth/code-invalid');
 });
 
 test('unknown number and Create Facility', async ({page, serverUrl}) => {
   await verifyPhone(page, serverUrl, generatePhone());
   await page.getByText('Ask your facility to invite you.').waitFor();
-  await captureState(page, 'sign-in-not-invited');
+  await captureState(page, 'auth/not-invited');
 
   await page.getByRole('button', {name: 'Set up a new facility'}).click();
   await page.getByRole('button', {name: 'Create facility'}).click();
-  await captureState(page, 'create-facility-errors');
+  await captureState(page, 'auth/create-facility-invalid');
 
   await fillFacilityForm(page);
-  await captureState(page, 'create-facility');
+  await captureState(page, 'auth/create-facility');
 });
 
 test('membership choice', async ({page, facility, serverUrl}) => {
@@ -64,7 +84,7 @@ test('membership choice', async ({page, facility, serverUrl}) => {
   });
   await verifyPhone(page, serverUrl, facility.owner.phone);
   await page.getByText('Hill Top Dryers').waitFor();
-  await captureState(page, 'sign-in-memberships');
+  await captureState(page, 'auth/memberships');
 });
 
 test('first sync in progress', async ({page, facility, serverUrl}) => {
@@ -74,7 +94,7 @@ test('first sync in progress', async ({page, facility, serverUrl}) => {
   });
   await verifyPhone(page, serverUrl, facility.owner.phone);
   await page.getByRole('progressbar', {name: 'Download progress'}).waitFor();
-  await captureState(page, 'first-sync');
+  await captureState(page, 'auth/first-sync');
 });
 
 test('first sync offline', async ({page, device, facility}) => {
@@ -84,12 +104,12 @@ test('first sync offline', async ({page, device, facility}) => {
   });
   await device.signIn(facility.owner);
   await page.getByText('You’re offline').waitFor();
-  await captureState(page, 'first-sync-offline');
+  await captureState(page, 'auth/first-sync-offline');
 });
 
 test('full disk', async ({page, device, facility, serverUrl}) => {
   await device.setSwitches({isDiskFull: true});
   await verifyPhone(page, serverUrl, facility.owner.phone);
   await page.getByText('Elakka can’t open its records').waitFor();
-  await captureState(page, 'storage-failed');
+  await captureState(page, 'auth/storage-failed');
 });

@@ -1,13 +1,11 @@
 import {
   addDebtor,
   chooseCustomerOption,
+  closeSheet,
   getCustomerRows,
   getField,
-  getLedgerRows,
-  getPastDate,
   openCustomer,
   openCustomers,
-  takeHeldPayment,
 } from '../e2e/support/customerActions';
 import {test} from '../e2e/support/fixtures';
 import {
@@ -15,49 +13,13 @@ import {
   swipeLeft,
   waitForSheetsToClose,
 } from '../e2e/support/lotActions';
+import {addRegularCustomer} from './support/addRegularCustomer';
 import {captureState, captureWhenVisible} from './support/captureState';
+import {captureText} from './support/captureText';
+import {captureReadStates, captureSaveStates} from './support/databaseStates';
 
 const LONG_NAME =
   'Puthenpurackal Kuruvilla Varghese Thomas and Sons Cardamom Plantations, Anavilas';
-
-async function closeSheet(page) {
-  await page.keyboard.press('Escape');
-  await waitForSheetsToClose(page);
-}
-
-async function addRegularCustomer(facility) {
-  const customer = await facility.addCustomer({preferredChannel: 'whatsapp'});
-  const customerId = customer.id;
-  await facility.addLot({
-    customerId,
-    stage: 'picked_up',
-    rawKg: '182',
-    dryKg: '37.5',
-    at: getPastDate(41),
-  });
-  await facility.addPayment(customer, '728', {
-    at: getPastDate(20).toISOString(),
-  });
-  const lot = await facility.addLot({
-    customerId,
-    stage: 'ready',
-    rawKg: '205',
-    at: getPastDate(2),
-  });
-  await facility.upsertRow('lots', {rawKg: '250'}, lot.id);
-  await facility.addLot({
-    customerId,
-    stage: 'drying',
-    rawKg: '128.5',
-    at: getPastDate(1),
-  });
-  await facility.addPayment(customer, '600', {
-    method: 'upi',
-    note: 'Paid by his son',
-  });
-  await facility.addAdjustment(customer, '-50', 'Regular customer discount');
-  return customer;
-}
 
 test('customer list', async ({page, device, sampleLogins}) => {
   await openCustomers(device, sampleLogins.owner);
@@ -100,66 +62,18 @@ test('customer detail', async ({page, device, facility}) => {
   await addRegularCustomer(facility);
   await openCustomer(device, facility.owner);
   await captureWhenVisible(page, 'Payment · UPI', 'customers/detail');
+  await captureText(page, 'Payment · UPI', 'customers/detail-ledger');
   await getButton(page, 'Remind').click();
   await captureWhenVisible(page, 'Send a reminder', 'customers/reminder');
   await closeSheet(page);
   await page.getByRole('tab', {name: 'Lots'}).click();
-  await captureWhenVisible(page, 'Usual ratio', 'customers/detail-lots');
+  await captureText(page, 'Usual ratio', 'customers/detail-lots');
   await getButton(page, 'More options').click();
   await captureWhenVisible(page, 'Erase personal', 'customers/options');
   await page.getByText('Erase personal details').click();
   await captureWhenVisible(page, 'still owes', 'customers/anonymise');
   await getButton(page, 'Erase details').click();
   await captureWhenVisible(page, 'were erased', 'customers/anonymised');
-});
-
-test('ledger forms', async ({page, device, facility}) => {
-  await addRegularCustomer(facility);
-  await openCustomer(device, facility.owner);
-  await getLedgerRows(page).filter({hasText: 'Payment · UPI'}).click();
-  await captureWhenVisible(page, 'Recorded by', 'ledger/entry');
-  await getButton(page, 'Void entry').click();
-  await captureWhenVisible(page, 'New balance', 'ledger/void');
-  await closeSheet(page);
-
-  await getButton(page, 'Add adjustment').click();
-  await getButton(page, 'Save adjustment').click();
-  await captureWhenVisible(
-    page,
-    'Enter a reason.',
-    'ledger/adjustment-invalid',
-  );
-  await getButton(page, 'Close').click();
-
-  await getButton(page, 'Record payment').click();
-  await getField(page, 'Amount').fill('500');
-  await captureWhenVisible(page, 'New balance', 'ledger/payment');
-});
-
-test('held payment', async ({page, device, secondDevice, facility}) => {
-  await addDebtor(facility);
-  await takeHeldPayment(secondDevice, facility);
-  await openCustomers(device, facility.owner);
-  await getButton(page, '1 payment is awaiting approval').click();
-  await captureWhenVisible(page, 'taken by staff', 'ledger/held-list');
-  await page.getByRole('dialog').getByText('Ravi T.').click();
-  await captureWhenVisible(page, 'once you accept', 'ledger/held-owner');
-  await captureWhenVisible(
-    secondDevice.page,
-    'once the owner',
-    'ledger/held-staff',
-  );
-  await getButton(page, 'Dismiss').click();
-  await captureWhenVisible(page, 'Dismiss payment', 'ledger/held-dismiss');
-  await getButton(page, 'Dismiss payment').click();
-  await waitForSheetsToClose(page);
-  await device.runSync();
-  await secondDevice.runSync();
-  await captureWhenVisible(
-    secondDevice.page,
-    'Got it',
-    'ledger/held-dismissed',
-  );
 });
 
 test('longest name and largest amount', async ({page, device, facility}) => {
@@ -183,18 +97,30 @@ test('longest name and largest amount', async ({page, device, facility}) => {
   await captureWhenVisible(page, 'New balance', 'ledger/payment-extreme');
 });
 
-test('customer app', async ({page, device, facility}) => {
-  await device.signIn(await addRegularCustomer(facility));
-  await captureWhenVisible(page, 'ready for pickup', 'portal/lots');
-  await getButton(page, 'My Statement').click();
-  await captureWhenVisible(page, 'Brought forward', 'portal/statement');
-  await getLedgerRows(page).filter({hasText: 'Weight corrected'}).click();
-  await captureWhenVisible(page, 'takes back', 'portal/reversal');
+test('customer list before its data', async ({device, facility}) => {
+  await device.signIn(facility.owner);
+  await captureReadStates(device, 'customers/', () =>
+    device.openDrawerItem('Customers'),
+  );
 });
 
-test('customer app without history', async ({page, device, facility}) => {
-  await device.signIn(await facility.addCustomer());
-  await captureWhenVisible(page, 'No lots yet', 'portal/lots-empty');
-  await getButton(page, 'My Statement').click();
-  await captureWhenVisible(page, 'No entries', 'portal/statement-empty');
+test('customer detail before its data', async ({page, device, facility}) => {
+  await facility.addCustomer();
+  await openCustomers(device, facility.owner);
+  await getCustomerRows(page).waitFor();
+  await captureReadStates(device, 'customers/detail-', () =>
+    getCustomerRows(page).click(),
+  );
+});
+
+test('staff edit a customer', async ({page, device, facility}) => {
+  await addDebtor(facility);
+  await openCustomer(device, await facility.addStaff());
+  await captureWhenVisible(page, 'Drying · L-0001', 'customers/detail-staff');
+  await chooseCustomerOption(page, 'Edit');
+  await getField(page, 'Notes').fill('Call before pickup.');
+  await getButton(page, 'Send messages by: SMS').click();
+  await captureWhenVisible(page, 'No messages', 'customers/form-channel');
+  await page.getByRole('radio', {name: 'No messages'}).click();
+  await captureSaveStates(device, 'customers/form-', 'Save changes');
 });

@@ -6,14 +6,15 @@ import {test} from '../e2e/support/fixtures';
 import {getButton, takeInLot} from '../e2e/support/lotActions';
 import {createFailedItem} from '../e2e/support/outboxActions';
 import {captureState} from './support/captureState';
+import {captureReadStates} from './support/databaseStates';
 
 test('empty outbox', async ({page, device, facility}) => {
   await device.signIn(facility.owner);
   await openOutboxScreen(device);
-  await captureState(page, 'outbox-synced');
+  await captureState(page, 'outbox/empty');
 
   await device.setAirplaneMode(true);
-  await captureState(page, 'outbox-offline');
+  await captureState(page, 'outbox/offline');
 });
 
 test('unsynced work', async ({page, device, facility}) => {
@@ -24,11 +25,21 @@ test('unsynced work', async ({page, device, facility}) => {
 
   await openAccountScreen(device);
   await getButton(page, 'Sign out').click();
-  await captureState(page, 'account-sign-out-refused');
+  await captureState(page, 'account/sign-out-refused');
 
   await getButton(page, 'See changes').click();
-  await captureState(page, 'outbox');
+  await captureState(page, 'outbox/list');
+  await captureState(
+    page,
+    'outbox/failed-item',
+    page.getByText('Marked as Dried · 52 kg'),
+  );
 
   await getButton(page, 'Discard').click();
-  await captureState(page, 'outbox-discard');
+  await captureState(page, 'outbox/discard');
+});
+
+test('the outbox before its data', async ({device, facility}) => {
+  await device.signIn(facility.owner);
+  await captureReadStates(device, 'outbox/', () => openOutboxScreen(device));
 });

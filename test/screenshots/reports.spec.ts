@@ -2,11 +2,13 @@ import {test} from '../e2e/support/fixtures';
 import {getButton, waitForSheetsToClose} from '../e2e/support/lotActions';
 import {selectPastMonths} from '../e2e/support/ownerActions';
 import {captureText} from './support/captureText';
+import {captureReadStates} from './support/databaseStates';
 
 test('reports of the sample facility', async ({page, device, sampleLogins}) => {
   await device.signIn(sampleLogins.owner);
   await device.openDrawerItem('Reports');
   await captureText(page, 'Lots received', 'reports/week');
+  await captureText(page, 'Lots per day', 'reports/week-chart');
   await captureText(page, 'Top customers', 'reports/rankings');
   await captureText(page, 'Balance of all customers', 'reports/balance');
 
@@ -47,4 +49,11 @@ test('empty and extreme reports', async ({page, device, facility}) => {
   await device.setAirplaneMode(false);
   await captureText(page, 'Top customers', 'reports/extreme-lower');
   await captureText(page, 'Lots received', 'reports/extreme');
+});
+
+test('Reports before its data', async ({device, facility}) => {
+  await device.signIn(facility.owner);
+  await captureReadStates(device, 'reports/', () =>
+    device.openDrawerItem('Reports'),
+  );
 });

@@ -2,6 +2,7 @@ import {test} from '../e2e/support/fixtures';
 import {getButton} from '../e2e/support/lotActions';
 import {submitSetting} from '../e2e/support/ownerActions';
 import {captureText} from './support/captureText';
+import {captureSaveStates} from './support/databaseStates';
 
 test('settings', async ({page, device, facility}) => {
   await facility.addLot({stage: 'dried'});
@@ -47,4 +48,14 @@ test('template editor', async ({page, device, facility}) => {
     .getByRole('textbox', {name: 'Message text'})
     .fill('{name}, collect {weight} kg before 6 pm.');
   await captureText(page, 'Ready message', 'settings/template-invalid');
+});
+
+test('saving a setting', async ({page, device, facility}) => {
+  await device.signIn(facility.owner);
+  await device.setAirplaneMode(true);
+  await device.openDrawerItem('Settings');
+  await captureText(page, 'Drying rate', 'settings/offline');
+  await page.getByRole('button', {name: 'Drying rate'}).click();
+  await page.getByRole('textbox', {name: 'Rate for raw weight'}).fill('4.50');
+  await captureSaveStates(device, 'settings/rate-', 'Save');
 });

@@ -8,7 +8,7 @@ test('staff before the first invite', async ({page, device, facility}) => {
   await device.signIn(facility.owner);
   await device.setAirplaneMode(true);
   await device.openDrawerItem('Staff');
-  await captureText(page, 'You are offline', 'staff/offline');
+  await captureText(page, 'You’re offline', 'staff/offline');
 
   await device.setAirplaneMode(false);
   await captureText(page, 'Latha (you)', 'staff/empty');

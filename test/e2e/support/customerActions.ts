@@ -3,7 +3,7 @@ import type {Locator, Page} from '@playwright/test';
 import type {PushPayload} from '../../../src/types/api';
 import type {TestFacility} from '../../support/TestFacility';
 import type {Device} from './Device';
-import {getButton} from './lotActions';
+import {getButton, waitForSheetsToClose} from './lotActions';
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -54,6 +54,11 @@ export async function openCustomer(
 ): Promise<void> {
   await openCustomers(device, member);
   await getCustomerRows(device.page).filter({hasText: name}).click();
+}
+
+export async function closeSheet(page: Page): Promise<void> {
+  await page.keyboard.press('Escape');
+  await waitForSheetsToClose(page);
 }
 
 export async function chooseCustomerOption(

@@ -1,0 +1,34 @@
+import type {Device} from '../../e2e/support/Device';
+import {getButton} from '../../e2e/support/lotActions';
+import {captureState, captureWhenVisible} from './captureState';
+
+/** Captures `<prefix>loading` and `<prefix>error` of the screen that `openScreen` opens. */
+export async function captureReadStates(
+  device: Device,
+  prefix: string,
+  openScreen: () => Promise<void>,
+): Promise<void> {
+  const {page} = device;
+  await device.setSwitches({databaseMode: 'paused'});
+  await openScreen();
+  await page.getByRole('progressbar', {name: 'Loading'}).waitFor();
+  await captureState(page, `${prefix}loading`);
+
+  await device.setSwitches({databaseMode: 'unreadable'});
+  await captureWhenVisible(page, 'This could not be loaded', `${prefix}error`);
+}
+
+/** Presses the button `saveLabel`, and captures `<prefix>saving` and `<prefix>save-failed`. */
+export async function captureSaveStates(
+  device: Device,
+  prefix: string,
+  saveLabel: string,
+): Promise<void> {
+  const {page} = device;
+  await device.setSwitches({databaseMode: 'paused'});
+  await getButton(page, saveLabel).click();
+  await captureState(page, `${prefix}saving`);
+
+  await device.setSwitches({databaseMode: 'unreadable'});
+  await captureWhenVisible(page, 'Free some space', `${prefix}save-failed`);
+}
