@@ -118,6 +118,14 @@ test.describe('My Statement with a charge 10 days ago and a payment today', () =
     await expect(getFigure(page, 'Closing balance')).toContainText('₹400.00');
   });
 
+  test('extends back to the first entry with one tap', async ({page}) => {
+    await page.getByRole('radio', {name: '7 days'}).click();
+
+    await getButton(page, 'Include earlier entries').click();
+
+    await expect(getLedgerRows(page)).toHaveText([/Drying/, /Payment/]);
+  });
+
   test('is shared as text', async ({page, device}) => {
     await getButton(page, 'Share statement').click();
 

@@ -111,7 +111,7 @@ test('the offline state gives way to the list when the network returns', async (
   await device.signIn(facility.owner);
   await device.setAirplaneMode(true);
   await device.openDrawerItem('Staff');
-  await expect(page.getByText('You are offline')).toBeVisible();
+  await expect(page.getByText('You’re offline')).toBeVisible();
 
   await device.setAirplaneMode(false);
 

@@ -9,6 +9,7 @@ import {usePrinting} from '../../hooks/usePrinting';
 import {getStatement} from '../../services/database/queries/ledger';
 import type {Customer, DateRange} from '../../types/entities';
 import {Button} from '../controls/Button';
+import {EarlierEntriesButton} from '../customers/EarlierEntriesButton';
 import {DateRangePicker} from '../dates/DateRangePicker';
 import {getBalanceColor} from '../display/AmountText';
 import {ErrorNotice} from '../display/Notice';
@@ -105,6 +106,7 @@ export function StatementSheet({
       }>
       <DateRangePicker {...dateRange} />
       <StatementSummary customerId={customer.id} range={dateRange.range} />
+      <EarlierEntriesButton customerId={customer.id} dateRange={dateRange} />
     </BottomSheet>
   );
 }

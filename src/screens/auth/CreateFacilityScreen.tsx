@@ -33,7 +33,7 @@ const facilitySchema = z.object({
 });
 
 export function CreateFacilityScreen() {
-  const {t} = useTranslation(['auth', 'common']);
+  const {t} = useTranslation(['auth', 'common', 'settings']);
   const sessionManager = useSessionManager();
   const discardSheet = useSheet();
   const {control, formState, handleSubmit, setFocus} = useForm({
@@ -79,7 +79,7 @@ export function CreateFacilityScreen() {
             control={control}
             name="name"
             label={t('createFacility.name')}
-            hint={t('createFacility.nameHint')}
+            hint={t('settings:printedHint')}
             autoCapitalize="words"
             autoFocus
             onNext={() => setFocus('place')}

@@ -8,6 +8,7 @@ import {
   Notice,
   NumberField,
   PillRow,
+  useWarningGuard,
 } from '../../components';
 import {CustomerLoader} from '../../components/customers/CustomerLoader';
 import {PaymentMethodField} from '../../components/customers/PaymentMethodField';
@@ -21,12 +22,16 @@ import {
   recordPayment,
   type PaymentInput,
 } from '../../services/repositories/ledgerRepository';
+import type {MinorUnits} from '../../types/entities';
 import type {ScreenProps} from '../../types/navigation';
 import {mapOptional} from '../../utils/objects';
 import {BalancePreview} from './BalancePreview';
 import {DateAndNoteFields} from './DateAndNoteFields';
 import {paymentSchema} from './entrySchemas';
 import {useEntrySave} from './useEntrySave';
+
+/** A payment above this multiple of the debt probably has an extra digit. */
+const MAX_USUAL_DEBT_MULTIPLE = 2;
 
 function PaymentForm({detail}: {detail: CustomerDetail}) {
   const {customer, balanceMinor, heldMinor} = detail;
@@ -46,6 +51,7 @@ function PaymentForm({detail}: {detail: CustomerDetail}) {
   const {saveEntry, isPending, error, discardSheet} = useEntrySave<
     Omit<PaymentInput, 'entryId' | 'at'>
   >(recordPayment, formState.isDirty);
+  const {guardSave, warningSheet} = useWarningGuard();
   const amountText = useWatch({control, name: 'amountMinor'});
   const typedMinor = paymentAmountField.safeParse(amountText).data;
   const dueMinor = balanceMinor - heldMinor;
@@ -57,11 +63,24 @@ function PaymentForm({detail}: {detail: CustomerDetail}) {
     });
   }
 
+  function getAmountWarning(amountMinor: MinorUnits) {
+    // Without a debt, a payment is an advance of any size.
+    if (dueMinor <= 0 || amountMinor <= dueMinor * MAX_USUAL_DEBT_MULTIPLE) {
+      return null;
+    }
+    return {
+      title: t('payment.excessTitle', {amount: formatAmount(amountMinor)}),
+      message: t('payment.excessMessage', {due: formatAmount(dueMinor)}),
+    };
+  }
+
   const savePayment = handleSubmit(({date, ...fields}) =>
-    saveEntry(
-      {...fields, customerId: customer.id},
-      date,
-      t('payment.saved', {amount: formatAmount(fields.amountMinor)}),
+    guardSave(getAmountWarning(fields.amountMinor), () =>
+      saveEntry(
+        {...fields, customerId: customer.id},
+        date,
+        t('payment.saved', {amount: formatAmount(fields.amountMinor)}),
+      ),
     ),
   );
 
@@ -114,6 +133,7 @@ function PaymentForm({detail}: {detail: CustomerDetail}) {
         <DateAndNoteFields control={control} dateName="date" noteName="note" />
       </Card>
       {discardSheet}
+      {warningSheet}
     </FormScreen>
   );
 }

@@ -8,12 +8,12 @@ export const CHANGE_ICONS = {
   customerAnonymised: 'account-off-outline',
   lotCreated: 'sack',
   lotEdited: 'pencil-outline',
-  lotDeleted: 'delete-outline',
+  lotDeleted: 'trash-can-outline',
   transition: 'arrow-right',
   weight: 'scale',
   rollback: 'undo',
   payment: 'cash',
-  paymentVoided: 'cash-remove',
+  entryVoided: 'undo',
   paymentAccepted: 'cash-check',
   paymentDismissed: 'cash-remove',
   adjustment: 'plus-minus-variant',
@@ -27,7 +27,7 @@ export type ChangeKind = keyof typeof CHANGE_ICONS;
 
 function getLedgerChangeKind({payload}: Mutation<'ledgerEntries'>): ChangeKind {
   if (payload.reversedEntryId) {
-    return 'paymentVoided';
+    return 'entryVoided';
   }
   if (payload.isOpeningBalance) {
     return 'openingBalance';

@@ -6,6 +6,7 @@ import {
   QueryContent,
   Screen,
 } from '../../components';
+import {EarlierEntriesButton} from '../../components/customers/EarlierEntriesButton';
 import {useFacility} from '../../context/FacilityContext';
 import {useDateRange} from '../../hooks/useDateRange';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -51,7 +52,14 @@ export function MyStatementScreen() {
       }>
       <OutboxBanner />
       <QueryContent query={query}>
-        {data => <StatementList {...data} />}
+        {data => (
+          <StatementList {...data}>
+            <EarlierEntriesButton
+              customerId={customerId}
+              dateRange={dateRange}
+            />
+          </StatementList>
+        )}
       </QueryContent>
     </Screen>
   );

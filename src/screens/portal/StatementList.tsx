@@ -1,3 +1,4 @@
+import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, View} from 'react-native';
 import {
@@ -42,14 +43,16 @@ function BalanceRow({title, date, balanceMinor}: BalanceRowProps) {
   );
 }
 
-interface StatementListProps {
+interface StatementListProps extends PropsWithChildren {
   statement: Statement;
   currentBalanceMinor: MinorUnits;
 }
 
+/** Renders `children` above the balance brought forward. */
 export function StatementList({
   statement,
   currentBalanceMinor,
+  children,
 }: StatementListProps) {
   const {range, lines, openingBalanceMinor, closingBalanceMinor} = statement;
   const {t} = useTranslation(['portal', 'printing']);
@@ -71,6 +74,7 @@ export function StatementList({
         ListHeaderComponent={
           <View style={styles.header}>
             <MyBalanceCard balanceMinor={currentBalanceMinor} />
+            {children}
             <CardSegment isFirst isLast={false}>
               <BalanceRow
                 title={t('printing:statement.openingBalance')}

@@ -54,7 +54,6 @@ export const auth = {
   createFacility: {
     title: 'Create Facility',
     name: 'Facility name',
-    nameHint: 'Customers see it on slips and in messages.',
     place: 'Place',
     placePlaceholder: 'Town or village',
     rate: 'Drying rate',

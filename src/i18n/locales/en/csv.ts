@@ -14,7 +14,7 @@ export const csv = {
     limits: 'Up to 20,000 rows. Importing the same file again adds nothing.',
     chooseFile: 'Choose file',
     chooseAnotherFile: 'Choose another file',
-    shareSample: 'Share sample',
+    shareSample: 'Share a sample file',
     reading: 'Checking the file…',
     importing: 'Adding customers…',
     progressHint: 'Keep Elakka open until this finishes.',

@@ -13,6 +13,9 @@ export const ledger = {
     fullAmount: 'Full amount · {{amount}}',
     heldAmount:
       '{{amount}} has already been paid and is awaiting the owner’s approval.',
+    excessTitle: 'Is {{amount}} right?',
+    excessMessage:
+      'The customer owes only {{due}}. The rest is kept as credit.',
     needsApproval:
       'The owner has switched off payments by staff. This one will wait for their approval.',
     save: 'Save payment',
@@ -30,6 +33,7 @@ export const ledger = {
     save: 'Save adjustment',
     saved: 'Adjustment of {{amount}} saved',
   },
+  includeEarlierEntries: 'Include earlier entries',
   row: {
     balance: 'Balance {{amount}}',
     credit: 'Credit {{amount}}',

@@ -27,7 +27,7 @@ export const outbox = {
     weight: 'Weight logged',
     rollback: 'Stepped back to {{stage}}',
     payment: 'Payment',
-    paymentVoided: 'Payment voided',
+    entryVoided: 'Entry voided',
     paymentAccepted: 'Payment accepted',
     paymentDismissed: 'Payment dismissed',
     adjustment: 'Adjustment',

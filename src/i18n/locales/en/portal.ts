@@ -1,6 +1,7 @@
 export const portal = {
   balance: {owes: 'You owe', credit: 'Your credit', settled: 'Nothing to pay'},
   lots: {
+    nextStage: 'Next: {{stage}}',
     emptyTitle: 'No lots yet',
     emptyMessage:
       'When you bring cardamom to {{facility}}, you can follow it here.',

@@ -89,7 +89,8 @@ export const printing = {
     },
     incompatibleDevice: {
       title: 'This device cannot print slips',
-      message: '{{name}} is not an ESC/POS receipt printer. Choose another.',
+      message:
+        '{{name}} is not a receipt printer that Elakka can use. Choose another.',
     },
     bluetoothDenied: {
       title: 'Bluetooth access is not allowed',

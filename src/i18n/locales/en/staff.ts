@@ -11,7 +11,7 @@ export const staff = {
   emptyTitle: 'Share the work',
   emptyMessage:
     'Invite staff to take in lots, log weights and print slips from their own phones.',
-  offlineTitle: 'You are offline',
+  offlineTitle: 'You’re offline',
   offlineMessage: 'Connect to the internet to see and manage your staff.',
   offlineBanner: 'Offline · connect to manage staff',
   form: {

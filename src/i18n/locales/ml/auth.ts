@@ -55,7 +55,6 @@ export const auth: Locale['auth'] = {
   createFacility: {
     title: 'പുതിയ യൂണിറ്റ്',
     name: 'യൂണിറ്റിന്റെ പേര്',
-    nameHint: 'സ്ലിപ്പിലും മെസേജിലും കസ്റ്റമർമാർ ഇത് കാണും.',
     place: 'സ്ഥലം',
     placePlaceholder: 'ടൗൺ / ഗ്രാമം',
     rate: 'ഉണക്കുനിരക്ക്',

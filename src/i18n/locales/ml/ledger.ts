@@ -11,9 +11,12 @@ export const ledger: Locale['ledger'] = {
   },
   preview: {current: 'ഇപ്പോൾ', next: 'ഇതിനുശേഷം'},
   payment: {
-    title: 'പേയ്മെന്റ് ചേർക്കുക',
+    title: 'പേയ്മെന്റ്',
     fullAmount: 'മുഴുവൻ · {{amount}}',
     heldAmount: 'നേരത്തേ അടച്ച {{amount}} ഉടമ അംഗീകരിക്കാനുണ്ട്.',
+    excessTitle: '{{amount}} ശരിയാണോ?',
+    excessMessage:
+      'കസ്റ്റമർ തരാനുള്ളത് {{due}} മാത്രമാണ്. ബാക്കി തുക അധികം അടച്ചതായി കണക്കിൽ കിടക്കും.',
     needsApproval:
       'സ്റ്റാഫ് പണം വാങ്ങുന്നത് ഉടമ ഓഫാക്കി. ഈ പേയ്മെന്റിന് ഉടമയുടെ അംഗീകാരം വേണം.',
     save: 'സേവ് ചെയ്യുക',
@@ -28,6 +31,7 @@ export const ledger: Locale['ledger'] = {
     save: 'സേവ് ചെയ്യുക',
     saved: '{{amount}} അഡ്ജസ്റ്റ്മെന്റ് ചേർത്തു',
   },
+  includeEarlierEntries: 'പഴയ എൻട്രികളും ചേർക്കുക',
   row: {
     balance: 'ബാക്കി {{amount}}',
     credit: 'അധികം അടച്ചത് {{amount}}',

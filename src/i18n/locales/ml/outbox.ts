@@ -28,7 +28,7 @@ export const outbox: Locale['outbox'] = {
     weight: 'തൂക്കം നൽകി',
     rollback: 'തിരികെ “{{stage}}” ആക്കി',
     payment: 'പേയ്മെന്റ്',
-    paymentVoided: 'പേയ്മെന്റ് അസാധുവാക്കി',
+    entryVoided: 'എൻട്രി അസാധുവാക്കി',
     paymentAccepted: 'പേയ്മെന്റ് അംഗീകരിച്ചു',
     paymentDismissed: 'പേയ്മെന്റ് നിരസിച്ചു',
     adjustment: 'അഡ്ജസ്റ്റ്മെന്റ്',

@@ -7,6 +7,7 @@ export const portal: Locale['portal'] = {
     settled: 'ഒന്നും അടയ്ക്കാനില്ല',
   },
   lots: {
+    nextStage: 'അടുത്ത ഘട്ടം: {{stage}}',
     emptyTitle: 'ഇതുവരെ ലോട്ടുകളില്ല',
     emptyMessage: '{{facility}}-ൽ ഏലക്ക നൽകുമ്പോൾ വിവരങ്ങൾ ഇവിടെ കാണാം.',
   },

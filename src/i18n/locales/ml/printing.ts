@@ -89,7 +89,8 @@ export const printing: Locale['printing'] = {
     },
     incompatibleDevice: {
       title: 'ഇതിൽ സ്ലിപ്പ് പ്രിന്റ് ചെയ്യാനാവില്ല',
-      message: '{{name}} ഒരു ESC/POS രസീത് പ്രിന്ററല്ല. മറ്റൊന്ന് തിരഞ്ഞെടുക്കുക.',
+      message:
+        '{{name}} Elakka-യിൽ ഉപയോഗിക്കാവുന്ന രസീത് പ്രിന്ററല്ല. മറ്റൊന്ന് തിരഞ്ഞെടുക്കുക.',
     },
     bluetoothDenied: {
       title: 'Bluetooth അനുമതിയില്ല',

@@ -56,7 +56,6 @@ export const auth: Locale['auth'] = {
   createFacility: {
     title: 'புதிய யூனிட்',
     name: 'யூனிட் பெயர்',
-    nameHint: 'சீட்டிலும் செய்தியிலும் கஸ்டமர்களுக்குத் தெரியும்.',
     place: 'ஊர்',
     placePlaceholder: 'நகரம் / கிராமம்',
     rate: 'உலர்த்தும் ரேட்',

@@ -15,6 +15,9 @@ export const ledger: Locale['ledger'] = {
     fullAmount: 'முழுவதும் · {{amount}}',
     heldAmount:
       'ஏற்கனவே செலுத்திய {{amount}} உரிமையாளரின் ஒப்புதலுக்குக் காத்திருக்கிறது.',
+    excessTitle: '{{amount}} சரிதானா?',
+    excessMessage:
+      'கஸ்டமர் தர வேண்டியது {{due}} மட்டுமே. மீதித் தொகை கூடுதல் வரவாக இருக்கும்.',
     needsApproval:
       'ஊழியர் பணம் வாங்குவதை உரிமையாளர் நிறுத்தியுள்ளார். இந்த வரவுக்கு அவரது ஒப்புதல் தேவை.',
     save: 'வரவைச் சேமி',
@@ -29,6 +32,7 @@ export const ledger: Locale['ledger'] = {
     save: 'சேமி',
     saved: '{{amount}} சரிக்கட்டல் பதிவானது',
   },
+  includeEarlierEntries: 'பழைய பதிவுகளும் சேர்',
   row: {
     balance: 'நிலுவை {{amount}}',
     credit: 'கூடுதல் வரவு {{amount}}',

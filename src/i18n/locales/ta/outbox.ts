@@ -28,7 +28,7 @@ export const outbox: Locale['outbox'] = {
     weight: 'எடை பதிவு',
     rollback: 'மீண்டும் “{{stage}}” நிலைக்கு',
     payment: 'வரவு',
-    paymentVoided: 'வரவு ரத்தானது',
+    entryVoided: 'பதிவு ரத்தானது',
     paymentAccepted: 'வரவு ஏற்கப்பட்டது',
     paymentDismissed: 'வரவு மறுக்கப்பட்டது',
     adjustment: 'சரிக்கட்டல்',

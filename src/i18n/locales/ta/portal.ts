@@ -7,6 +7,7 @@ export const portal: Locale['portal'] = {
     settled: 'பாக்கி இல்லை',
   },
   lots: {
+    nextStage: 'அடுத்த நிலை: {{stage}}',
     emptyTitle: 'இதுவரை லாட் இல்லை',
     emptyMessage: '{{facility}}-இல் ஏலக்காய் கொடுத்ததும் அதன் விவரம் இங்கே தெரியும்.',
   },

@@ -90,7 +90,8 @@ export const printing: Locale['printing'] = {
     },
     incompatibleDevice: {
       title: 'இதில் சீட்டு பிரிண்ட் ஆகாது',
-      message: '{{name}} ஒரு ESC/POS ரசீது பிரிண்டர் அல்ல. வேறொன்றைத் தேர்வுசெய்யவும்.',
+      message:
+        '{{name}} Elakka-வில் பயன்படுத்தக்கூடிய ரசீது பிரிண்டர் அல்ல. வேறொன்றைத் தேர்வுசெய்யவும்.',
     },
     bluetoothDenied: {
       title: 'Bluetooth அனுமதி இல்லை',

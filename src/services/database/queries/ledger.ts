@@ -1,5 +1,10 @@
 import {getTimestampRange} from '../../../domain/dates';
-import type {DateRange, LedgerEntry, MinorUnits} from '../../../types/entities';
+import type {
+  DateRange,
+  LedgerEntry,
+  MinorUnits,
+  Timestamp,
+} from '../../../types/entities';
 import type {SqlReader} from '../Database';
 import {selectEntities} from '../entityTables';
 import {selectAggregateRow} from './aggregates';
@@ -128,4 +133,16 @@ export async function getStatement(
 export async function hasLedgerEntries(reader: SqlReader): Promise<boolean> {
   const rows = await reader.selectRows('SELECT 1 FROM ledgerEntries LIMIT 1');
   return rows.length > 0;
+}
+
+export async function findFirstEntryTime(
+  reader: SqlReader,
+  customerId: string,
+): Promise<Timestamp | null> {
+  const {at} = await selectAggregateRow<{at: Timestamp | null}>(
+    reader,
+    'SELECT MIN(at) AS at FROM ledgerEntries WHERE customerId = ?',
+    [customerId],
+  );
+  return at;
 }
