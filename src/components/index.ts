@@ -15,6 +15,7 @@ export * from './display/Card';
 export * from './display/Chip';
 export * from './display/Icon';
 export * from './display/Notice';
+export * from './display/PercentProgress';
 export * from './display/ProgressBar';
 export * from './display/StatTile';
 export * from './display/Text';

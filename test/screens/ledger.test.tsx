@@ -66,6 +66,38 @@ test('choosing Add overrides a minus typed before', async () => {
   expect(await screen.findByText('Balance ₹1,050.00')).toBeOnTheScreen();
 });
 
+async function submitPayment(amountText: string) {
+  await pressButton('Record payment');
+  await fillField('Amount', amountText);
+  await pressButton('Save payment');
+}
+
+test('a payment of more than twice the debt is saved after a warning', async () => {
+  await renderCustomer();
+  await submitPayment('6000');
+  await screen.findByText('Is ₹6,000.00 right?');
+
+  await pressButton('Save anyway');
+
+  expect(await screen.findByText('Credit ₹5,000.00')).toBeOnTheScreen();
+});
+
+test('an advance from a settled customer gets no warning', async () => {
+  await renderCustomer({ledgerEntries: []});
+
+  await submitPayment('6000');
+
+  expect(await screen.findByText('Credit ₹6,000.00')).toBeOnTheScreen();
+});
+
+test('a ledger row shows its note', async () => {
+  await renderCustomer({
+    ledgerEntries: [buildPayment({note: 'Paid by his son'})],
+  });
+
+  expect(await screen.findByText(/Paid by his son/)).toBeOnTheScreen();
+});
+
 const payment = buildPayment();
 
 test.each([

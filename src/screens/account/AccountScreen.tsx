@@ -25,6 +25,7 @@ import {formatPhone} from '../../domain/phone';
 import {LANGUAGE_NAMES} from '../../i18n/languages';
 import {THEME_PREFERENCES} from '../../services/appearance';
 import {makeStyles} from '../../theme';
+import {joinDetails} from '../../utils/joinDetails';
 import {CameraAccessRow} from './CameraAccessRow';
 import {SessionRows} from './SessionRows';
 
@@ -46,7 +47,7 @@ export function AccountScreen() {
         <Card isFlush>
           <ListRow
             title={member.name || roleName}
-            subtitle={`${formatPhone(member.phone)} · ${roleName}`}
+            subtitle={joinDetails(formatPhone(member.phone), roleName)}
             leading={<Avatar name={member.name} size={56} />}
           />
         </Card>

@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmationSheet, RowGroup, SettingsRow} from '../../components';
 import {useFacility} from '../../context/FacilityContext';
+import {useModalQueue} from '../../context/ModalQueueContext';
 import {useSessionManager} from '../../context/SessionContext';
 import {useUnsyncedCount} from '../../hooks/useUnsyncedCount';
 import {useWriteMutation} from '../../hooks/useWriteMutation';
@@ -12,6 +13,7 @@ import {SwitchFacilitySheet} from './SwitchFacilitySheet';
 export function SessionRows() {
   const {t} = useTranslation(['account', 'common']);
   const navigation = useNavigation();
+  const modalQueue = useModalQueue();
   const sessionManager = useSessionManager();
   const facility = useFacility();
   const unsyncedCount = useUnsyncedCount();
@@ -69,7 +71,7 @@ export function SessionRows() {
         confirmLabel={t('unsynced.review')}
         onConfirm={() => {
           closeSheet();
-          navigation.navigate('Outbox');
+          modalQueue.runAfterDismissal(() => navigation.navigate('Outbox'));
         }}
       />
     </>

@@ -1,26 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Button, MessageScreen, ProgressBar, Text} from '../../components';
+import {Button, MessageScreen, PercentProgress} from '../../components';
 import {useSessionManager} from '../../context/SessionContext';
 import {useWorkspace} from '../../context/WorkspaceContext';
+import {useErrorToast} from '../../hooks/useErrorToast';
 import {useSyncState} from '../../hooks/useSyncState';
 import {useUnsyncedCount} from '../../hooks/useUnsyncedCount';
 import {useWriteMutation} from '../../hooks/useWriteMutation';
-import {makeStyles} from '../../theme';
-
-function PullProgress() {
-  const {t} = useTranslation('auth');
-  const styles = useStyles();
-  const fraction = useSyncState('pullProgress');
-  return (
-    <View style={styles.progress}>
-      <ProgressBar fraction={fraction} label={t('firstSync.progress')} />
-      <Text aria-hidden variant="label" color="secondaryText" align="center">
-        {Math.round(fraction * 100)}%
-      </Text>
-    </View>
-  );
-}
 
 export function FirstSyncScreen() {
   const {t} = useTranslation(['auth', 'account', 'common', 'errors']);
@@ -28,14 +13,15 @@ export function FirstSyncScreen() {
   const sessionManager = useSessionManager();
   const errorCode = useSyncState('errorCode');
   const isSyncing = useSyncState('isSyncing');
-  const hasProgress = useSyncState('pullProgress') > 0;
+  const pullProgress = useSyncState('pullProgress');
   const canSignOut = useUnsyncedCount() === 0;
-  const signOut = useWriteMutation(workspace =>
-    sessionManager.signOut(workspace),
+  const signOut = useWriteMutation(
+    workspace => sessionManager.signOut(workspace),
+    {onError: useErrorToast()},
   );
 
   // `errorCode` is the previous run's until the current one ends.
-  if (errorCode === null || (isSyncing && hasProgress)) {
+  if (errorCode === null || (isSyncing && pullProgress > 0)) {
     return (
       <MessageScreen
         illustration="lots"
@@ -43,7 +29,10 @@ export function FirstSyncScreen() {
           facilityName: session.member.facilityName,
         })}
         message={t('firstSync.message')}>
-        <PullProgress />
+        <PercentProgress
+          fraction={pullProgress}
+          label={t('firstSync.progress')}
+        />
       </MessageScreen>
     );
   }
@@ -72,7 +61,3 @@ export function FirstSyncScreen() {
     </MessageScreen>
   );
 }
-
-const useStyles = makeStyles(({spacing}) => ({
-  progress: {gap: spacing.sm, width: 240, marginTop: spacing.sm},
-}));

@@ -1,21 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {Button, NestedHeader, Screen} from '../../components';
 import {getCountOptions} from '../../domain/numberFormatting';
-import {createSampleFile} from '../../services/csv/sampleFile';
 import type {ScreenProps} from '../../types/navigation';
 import {ImportGuide} from './ImportGuide';
 import {ImportProgress} from './ImportProgress';
 import {ImportSummary} from './ImportSummary';
 import {PreviewList} from './PreviewList';
 import {useCustomerImport} from './useCustomerImport';
-import {useShareCsvFile} from './useShareCsvFile';
 
 export function CustomerImportScreen({
   navigation,
 }: ScreenProps<'CustomerImport'>) {
   const {t} = useTranslation(['csv', 'common']);
   const {preview, progress, selection, save} = useCustomerImport();
-  const shareFile = useShareCsvFile();
   const header = <NestedHeader title={t('import.title')} />;
 
   if (progress !== null) {
@@ -34,19 +31,12 @@ export function CustomerImportScreen({
       <Screen
         header={header}
         actions={
-          <>
-            <Button
-              variant="tonal"
-              label={t('import.shareSample')}
-              onPress={() => shareFile(createSampleFile())}
-            />
-            <Button
-              icon="file-upload-outline"
-              label={t('import.chooseFile')}
-              isBusy={selection.isPending}
-              onPress={selection.mutate}
-            />
-          </>
+          <Button
+            icon="file-upload-outline"
+            label={t('import.chooseFile')}
+            isBusy={selection.isPending}
+            onPress={selection.mutate}
+          />
         }>
         <ImportGuide error={selection.error} />
       </Screen>

@@ -13,6 +13,8 @@ import {
   STANDARD_HEADINGS,
   type CustomerColumn,
 } from '../../services/csv/customerColumns';
+import {createSampleFile} from '../../services/csv/sampleFile';
+import {useShareCsvFile} from './useShareCsvFile';
 
 const COLUMN_ICONS: Record<CustomerColumn, IconName> = {
   name: 'account-outline',
@@ -25,27 +27,29 @@ const COLUMN_ICONS: Record<CustomerColumn, IconName> = {
 export function ImportGuide({error}: {error: Error | null}) {
   const {t} = useTranslation('csv');
   const getErrorMessage = useErrorMessage();
+  const shareFile = useShareCsvFile();
+
+  function getMessage(): string {
+    if (error instanceof CsvFileError) {
+      return t(`fileErrors.${error.errorCode}`, {value: error.errorValue});
+    }
+    return error ? getErrorMessage(error) : t('import.introMessage');
+  }
+
   return (
     <ScreenScrollView>
-      {error ? (
-        <EmptyState
-          isCompact
-          illustration="warning"
-          title={t('import.fileErrorTitle')}
-          message={
-            error instanceof CsvFileError
-              ? t(`fileErrors.${error.errorCode}`, {value: error.errorValue})
-              : getErrorMessage(error)
-          }
-        />
-      ) : (
-        <EmptyState
-          isCompact
-          illustration="people"
-          title={t('import.introTitle')}
-          message={t('import.introMessage')}
-        />
-      )}
+      <EmptyState
+        isCompact
+        illustration={error ? 'warning' : 'people'}
+        title={t(error ? 'import.fileErrorTitle' : 'import.introTitle')}
+        message={getMessage()}
+        action={{
+          variant: 'text',
+          icon: 'share-variant-outline',
+          label: t('import.shareSample'),
+          onPress: () => shareFile(createSampleFile()),
+        }}
+      />
       <RowGroup title={t('import.columnsTitle')} footnote={t('import.limits')}>
         {CUSTOMER_COLUMNS.map(column => (
           <SettingsRow

@@ -1,12 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {
-  EmptyState,
-  ProgressBar,
-  ScreenScrollView,
-  Text,
-} from '../../components';
-import {makeStyles} from '../../theme';
+import {EmptyState, PercentProgress, ScreenScrollView} from '../../components';
 
 export function ImportProgress({
   title,
@@ -16,24 +9,14 @@ export function ImportProgress({
   fraction: number;
 }) {
   const {t} = useTranslation('csv');
-  const styles = useStyles();
   return (
     <ScreenScrollView>
       <EmptyState
         illustration="ledger"
         title={title}
         message={t('import.progressHint')}>
-        <View style={styles.progress}>
-          <ProgressBar label={title} fraction={fraction} />
-          <Text variant="label" color="secondaryText" align="center">
-            {Math.round(fraction * 100)}%
-          </Text>
-        </View>
+        <PercentProgress label={title} fraction={fraction} />
       </EmptyState>
     </ScreenScrollView>
   );
 }
-
-const useStyles = makeStyles(({spacing}) => ({
-  progress: {gap: spacing.sm, width: 240},
-}));

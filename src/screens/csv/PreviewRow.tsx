@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {Avatar, BalanceText, IconBadge, ListRow} from '../../components';
+import {BalanceText, IconBadge, ListRow} from '../../components';
+import {CustomerAmountRow} from '../../components/customers/CustomerAmountRow';
 import {formatShortPhone} from '../../domain/phone';
 import type {CustomerRow} from '../../services/csv/customerRows';
+import {joinDetails} from '../../utils/joinDetails';
 
 const MAX_QUOTED_LENGTH = 40;
 
@@ -11,7 +13,7 @@ export function PreviewRow({row}: {row: CustomerRow}) {
     const rowLabel = t('import.row', {rowNumber: row.rowNumber});
     return (
       <ListRow
-        title={row.name ? `${rowLabel} · ${row.name}` : rowLabel}
+        title={joinDetails(rowLabel, row.name)}
         titleLineCount={1}
         subtitle={t(`rowErrors.${row.errorCode}`, {
           value: row.errorValue?.slice(0, MAX_QUOTED_LENGTH) ?? '',
@@ -21,10 +23,9 @@ export function PreviewRow({row}: {row: CustomerRow}) {
     );
   }
   return (
-    <ListRow
-      title={row.name}
+    <CustomerAmountRow
+      name={row.name}
       subtitle={row.phone ? formatShortPhone(row.phone) : t('import.noPhone')}
-      leading={<Avatar name={row.name} />}
       trailing={<BalanceText balanceMinor={row.balanceMinor} />}
     />
   );

@@ -5,7 +5,6 @@ import {CustomerLoader} from '../../components/customers/CustomerLoader';
 import {ReadyLotsNotice} from '../../components/customers/ReadyLotsNotice';
 import {PickupSheet} from '../../components/pickup/PickupSheet';
 import {usePermissions} from '../../context/FacilityContext';
-import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 import type {CustomerDetail} from '../../services/database/queries/customerDetail';
 import type {ScreenProps} from '../../types/navigation';
 import {DismissalCards} from '../ledger/DismissedPayments';
@@ -18,8 +17,6 @@ function LedgerActions({customerId}: {customerId: string}) {
   const {t} = useTranslation('ledger');
   const navigation = useNavigation();
   const {isOwner} = usePermissions();
-  // Without the icon, both buttons fit on one line of a small device.
-  const hasIcon = !useIsCompactHeight();
   return (
     <>
       {isOwner && (
@@ -30,7 +27,7 @@ function LedgerActions({customerId}: {customerId: string}) {
         />
       )}
       <Button
-        icon={hasIcon ? 'cash-plus' : undefined}
+        icon="cash-plus"
         label={t('payment.title')}
         onPress={() => navigation.navigate('Payment', {customerId})}
       />

@@ -2,8 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {NestedHeader, useSheet} from '../../components';
 import {usePlatform} from '../../context/PlatformContext';
 import {useToast} from '../../context/ToastContext';
-import {formatPhone} from '../../domain/phone';
+import {formatPhone, formatShortPhone} from '../../domain/phone';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsCompactWidth} from '../../hooks/useIsCompactWidth';
 import type {CustomerDetail} from '../../services/database/queries/customerDetail';
 import {joinDetails} from '../../utils/joinDetails';
 import {CustomerOptionsSheet} from './CustomerOptionsSheet';
@@ -13,6 +14,7 @@ export function CustomerHeader({detail}: {detail: CustomerDetail}) {
   const {t} = useTranslation(['customers', 'common']);
   const {formatCustomerName} = useFormatters();
   const {externalApps} = usePlatform();
+  const isCompactWidth = useIsCompactWidth();
   const showToast = useToast();
   const optionsSheet = useSheet();
 
@@ -28,7 +30,7 @@ export function CustomerHeader({detail}: {detail: CustomerDetail}) {
           phone === null
             ? t('noPhone')
             : joinDetails(
-                formatPhone(phone),
+                isCompactWidth ? formatShortPhone(phone) : formatPhone(phone),
                 t(`common:channels.${preferredChannel}`),
               )
         }

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ConfirmationSheet, Notice, type OverlayProps} from '../../components';
+import {useModalQueue} from '../../context/ModalQueueContext';
 import {useToast} from '../../context/ToastContext';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useWriteMutation} from '../../hooks/useWriteMutation';
@@ -20,11 +21,12 @@ export function DeleteCustomerSheet({
 }: RemovalSheetProps) {
   const {t} = useTranslation('customers');
   const navigation = useNavigation();
+  const modalQueue = useModalQueue();
   const showToast = useToast();
   const {mutate, isPending, error} = useWriteMutation(deleteCustomer, {
     onSuccess() {
       overlayProps.onClose();
-      navigation.goBack();
+      modalQueue.runAfterDismissal(navigation.goBack);
       showToast(t('deletion.done'));
     },
   });

@@ -1,16 +1,10 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Avatar,
-  BalanceText,
-  CardSegment,
-  ListRow,
-  Span,
-} from '../../components';
+import {BalanceText, CardSegment, Span} from '../../components';
+import {CustomerAmountRow} from '../../components/customers/CustomerAmountRow';
 import {useFacility} from '../../context/FacilityContext';
 import {countDays, getLocalDate} from '../../domain/dates';
 import {formatShortPhone} from '../../domain/phone';
-import {useFormatters} from '../../hooks/useFormatters';
 import {useToday} from '../../hooks/useToday';
 import type {CustomerListItem} from '../../services/database/queries/customers';
 import type {Timestamp} from '../../types/entities';
@@ -33,13 +27,12 @@ interface CustomerRowProps {
 export const CustomerRow = memo(
   ({customer, isFirst, isLast, onPress}: CustomerRowProps) => {
     const {t} = useTranslation('customers');
-    const {formatCustomerName} = useFormatters();
     const phoneText =
       customer.phone === null ? t('noPhone') : formatShortPhone(customer.phone);
     return (
       <CardSegment isFirst={isFirst} isLast={isLast}>
-        <ListRow
-          title={formatCustomerName(customer.name)}
+        <CustomerAmountRow
+          name={customer.name}
           subtitle={
             customer.oldestDebtAt ? (
               <DebtAge debtAt={customer.oldestDebtAt} />
@@ -47,7 +40,6 @@ export const CustomerRow = memo(
               phoneText
             )
           }
-          leading={<Avatar name={customer.name} />}
           trailing={<BalanceText balanceMinor={customer.balanceMinor} />}
           onPress={() => onPress(customer.id)}
         />

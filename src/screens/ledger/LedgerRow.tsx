@@ -28,22 +28,14 @@ export const LedgerRow = memo(({line, onPress}: LedgerRowProps) => {
       feedback="highlight"
       onPress={() => onPress(line.id)}
       style={styles.row}>
-      <View style={styles.description}>
+      <View style={styles.line}>
         <Text
           variant="heading"
           weight="medium"
-          color={isCancelledOut ? 'secondaryText' : 'text'}>
+          color={isCancelledOut ? 'secondaryText' : 'text'}
+          style={styles.title}>
           {getEntryTitle(line, language)}
         </Text>
-        <Text variant="small" color="secondaryText" numberOfLines={3}>
-          {joinDetails(
-            formatDay(line.at),
-            line.isReversed && t('row.reversed'),
-            getEntryDetail(line, currency, language) ?? line.memberName,
-          )}
-        </Text>
-      </View>
-      <View style={styles.figures}>
         <AmountText
           isSigned
           amountMinor={line.amountMinor}
@@ -51,9 +43,22 @@ export const LedgerRow = memo(({line, onPress}: LedgerRowProps) => {
           color={
             isCancelledOut ? 'secondaryText' : getBalanceColor(line.amountMinor)
           }
-          align="right"
         />
-        <Text variant="small" color="secondaryText" align="right">
+      </View>
+      <View style={styles.line}>
+        <Text
+          variant="small"
+          color="secondaryText"
+          numberOfLines={3}
+          style={styles.details}>
+          {joinDetails(
+            formatDay(line.at),
+            line.isReversed && t('row.reversed'),
+            getEntryDetail(line, currency, language) ?? line.memberName,
+            line.note,
+          )}
+        </Text>
+        <Text variant="small" color="secondaryText">
           {t(line.balanceMinor < 0 ? 'row.credit' : 'row.balance', {
             amount: formatAmount(Math.abs(line.balanceMinor)),
           })}
@@ -64,12 +69,14 @@ export const LedgerRow = memo(({line, onPress}: LedgerRowProps) => {
 });
 
 const useStyles = makeStyles(({spacing}) => ({
-  row: {
+  row: {paddingHorizontal: spacing.lg, paddingVertical: 10},
+  // A figure that does not fit moves under its text, so that a lot code is not split.
+  line: {
     flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
   },
-  description: {flex: 1},
-  figures: {maxWidth: '60%'},
+  title: {flexGrow: 1, flexShrink: 1},
+  details: {flexGrow: 1, flexBasis: '50%'},
 }));

@@ -1,14 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {
-  AmountText,
-  Avatar,
-  BottomSheet,
-  ListRow,
-  Notice,
-  useSheet,
-} from '../../components';
-import {useFormatters} from '../../hooks/useFormatters';
+import {AmountText, BottomSheet, Notice, useSheet} from '../../components';
+import {CustomerAmountRow} from '../../components/customers/CustomerAmountRow';
 import {useLocalQuery} from '../../hooks/useLocalQuery';
 import {listHeldPayments} from '../../services/database/queries/heldPayments';
 import {HeldPaymentDetails} from './HeldPaymentDetails';
@@ -17,7 +10,6 @@ import {HeldPaymentDetails} from './HeldPaymentDetails';
 export function PendingPaymentsNotice() {
   const {t} = useTranslation('ledger');
   const navigation = useNavigation();
-  const {formatCustomerName} = useFormatters();
   const sheet = useSheet();
   const {data: payments = []} = useLocalQuery(['pendingPayments'], reader =>
     listHeldPayments(reader, 'pending'),
@@ -46,11 +38,10 @@ export function PendingPaymentsNotice() {
         subtitle={summary}
         layout="flush">
         {payments.map(payment => (
-          <ListRow
+          <CustomerAmountRow
             key={payment.id}
-            title={formatCustomerName(payment.customerName)}
+            name={payment.customerName}
             subtitle={<HeldPaymentDetails payment={payment} />}
-            leading={<Avatar name={payment.customerName} />}
             trailing={<AmountText amountMinor={-payment.amountMinor} />}
             onPress={() => openCustomer(payment.customerId)}
           />

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useSheet} from '../../components';
 import {useOpenCount} from '../../components/overlays/useOpenCount';
+import {useModalQueue} from '../../context/ModalQueueContext';
 import type {LedgerLine} from '../../services/database/queries/ledger';
 import {EntrySheet} from './EntrySheet';
 import {VoidSheet} from './VoidSheet';
@@ -9,6 +10,7 @@ import {VoidSheet} from './VoidSheet';
 /** Shows the details of one of `lines`, and from there the void form. Render `entrySheets`. */
 export function useEntrySheets(lines: LedgerLine[] = []) {
   const navigation = useNavigation();
+  const modalQueue = useModalQueue();
   const [selection, setSelection] = useState({entryId: '', isOpen: false});
   const voidSheet = useSheet();
   const voidOpenCount = useOpenCount(voidSheet.props.isOpen);
@@ -25,7 +27,9 @@ export function useEntrySheets(lines: LedgerLine[] = []) {
 
   function openLot(lotId: string) {
     closeEntry();
-    navigation.navigate('LotDetail', {lotId});
+    modalQueue.runAfterDismissal(() =>
+      navigation.navigate('LotDetail', {lotId}),
+    );
   }
 
   function openVoidSheet() {

@@ -12,6 +12,7 @@ import {
   useSheet,
 } from '../../components';
 import {useToast} from '../../context/ToastContext';
+import {useIsCompactWidth} from '../../hooks/useIsCompactWidth';
 import {useWriteMutation} from '../../hooks/useWriteMutation';
 import type {UnsyncedItem} from '../../services/outbox/outboxQueries';
 import {makeStyles} from '../../theme';
@@ -42,7 +43,7 @@ function DiscardButton({unsyncedItem}: {unsyncedItem: UnsyncedItem}) {
       <ConfirmationSheet
         {...sheet.props}
         isDestructive
-        icon="delete-outline"
+        icon="trash-can-outline"
         title={t('discard.title')}
         message={t('discard.message')}
         cancelLabel={t('discard.keep')}
@@ -59,6 +60,7 @@ function DiscardButton({unsyncedItem}: {unsyncedItem: UnsyncedItem}) {
 export function OutboxItemRow({unsyncedItem}: {unsyncedItem: UnsyncedItem}) {
   const {t} = useTranslation(['common', 'errors']);
   const styles = useStyles();
+  const isCompactWidth = useIsCompactWidth();
   const {id, status, lastError} = unsyncedItem.item;
   const {icon, title, subtitle} = useItemDescription(unsyncedItem);
   const retry = useWriteMutation(({outbox}) => outbox.retryItems([id]));
@@ -68,13 +70,14 @@ export function OutboxItemRow({unsyncedItem}: {unsyncedItem: UnsyncedItem}) {
     <View>
       <ListRow
         title={title}
+        titleLineCount={0}
         subtitle={subtitle}
         leading={
           <IconBadge name={icon} tone={hasFailed ? 'error' : 'accent'} />
         }
       />
       {lastError && (
-        <View style={styles.problem}>
+        <View style={[styles.problem, !isCompactWidth && styles.titleIndent]}>
           <Text color={hasFailed ? 'error' : 'secondaryText'}>
             {t(`errors:${lastError}`)}
           </Text>
@@ -98,12 +101,11 @@ export function OutboxItemRow({unsyncedItem}: {unsyncedItem: UnsyncedItem}) {
 }
 
 const useStyles = makeStyles(({spacing}) => ({
-  // Aligned with the row's title.
   problem: {
     gap: 10,
     marginTop: -spacing.xs,
-    paddingLeft: 68,
-    paddingRight: spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingBottom: 14,
   },
+  titleIndent: {paddingLeft: 68},
 }));

@@ -46,9 +46,11 @@ export function PrintersScreen({navigation}: ScreenProps<'Printers'>) {
           onPress={() => navigation.navigate('PrinterForm', {})}
         />
       }>
-      <ScreenScrollView>
-        <QueryContent query={query}>{renderPrinters}</QueryContent>
-      </ScreenScrollView>
+      <QueryContent query={query}>
+        {printers => (
+          <ScreenScrollView>{renderPrinters(printers)}</ScreenScrollView>
+        )}
+      </QueryContent>
     </Screen>
   );
 }

@@ -27,7 +27,7 @@ export function RemovePrinterRow({
       <RowGroup>
         <SettingsRow
           isDestructive
-          icon="delete-outline"
+          icon="trash-can-outline"
           title={t('form.remove')}
           onPress={sheet.open}
         />
@@ -35,7 +35,7 @@ export function RemovePrinterRow({
       <ConfirmationSheet
         {...sheet.props}
         isDestructive
-        icon="delete-outline"
+        icon="trash-can-outline"
         title={t('form.removeTitle', {name: printer.name})}
         message={t('form.removeMessage')}
         confirmLabel={t('common:actions.remove')}

@@ -66,14 +66,18 @@ export function TemplateEditorScreen({
   );
   const {discardSheet, leaveWithoutAsking} = useDiscardGuard(formState.isDirty);
 
-  const save = useWriteMutation(setTemplate, {
-    onSuccess() {
-      leaveWithoutAsking(navigation.goBack);
-      showToast(t('template.saved'));
-    },
-  });
+  const save = useWriteMutation(setTemplate);
+
+  function closeEditor() {
+    leaveWithoutAsking(navigation.goBack);
+    showToast(t('template.saved'));
+  }
+
   const submitForm = handleSubmit(({template}) =>
-    save.mutate({stage, template: isDefault ? null : template}),
+    save.mutate(
+      {stage, template: isDefault ? null : template},
+      {onSuccess: closeEditor},
+    ),
   );
 
   return (
@@ -129,4 +133,6 @@ export function TemplateEditorScreen({
   );
 }
 
-const useStyles = makeStyles({input: {minHeight: 116, lineHeight: 22}});
+const useStyles = makeStyles(({typography}) => ({
+  input: {minHeight: 116, lineHeight: typography.bodyLarge.lineHeight},
+}));

@@ -23,6 +23,7 @@ import {useErrorToast} from '../../hooks/useErrorToast';
 import {useWriteMutation} from '../../hooks/useWriteMutation';
 import {updateFacility} from '../../services/repositories/facilityRepository';
 import {makeStyles} from '../../theme';
+import {joinDetails} from '../../utils/joinDetails';
 
 interface TimeZoneListProps {
   selectedZone: string;
@@ -66,7 +67,10 @@ function TimeZoneList({selectedZone, onSelect}: TimeZoneListProps) {
             aria-checked={zone === selectedZone}
             title={formatTimeZoneName(zone)}
             titleColor={zone === selectedZone ? 'accent' : 'text'}
-            subtitle={`${formatLocalTime(now, zone)} · ${formatUtcOffset(zone, now)}`}
+            subtitle={joinDetails(
+              formatLocalTime(now, zone),
+              formatUtcOffset(zone, now),
+            )}
             trailing={
               zone === selectedZone && <Icon name="check" color="accent" />
             }
@@ -101,7 +105,10 @@ export function TimeZoneRow() {
       <SettingsRow
         icon="clock-outline"
         title={t('timeZone.title')}
-        value={`${formatTimeZoneName(timeZone)} · ${formatUtcOffset(timeZone, now)}`}
+        value={joinDetails(
+          formatTimeZoneName(timeZone),
+          formatUtcOffset(timeZone, now),
+        )}
         onPress={sheet.open}
       />
       <BottomSheet

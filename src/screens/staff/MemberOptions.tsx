@@ -9,6 +9,7 @@ import {
 } from '../../components';
 import {formatPhone} from '../../domain/phone';
 import type {StaffMember} from '../../types/staff';
+import {joinDetails} from '../../utils/joinDetails';
 import {
   RemoveMemberSheet,
   SignOutMemberSheet,
@@ -34,7 +35,10 @@ export function MemberOptions({
       <OptionsSheet
         {...overlayProps}
         title={name}
-        subtitle={`${formatPhone(member.phone)} · ${t(`common:roles.${member.role}`)}`}
+        subtitle={joinDetails(
+          formatPhone(member.phone),
+          t(`common:roles.${member.role}`),
+        )}
         options={[
           member.status === 'pending' && {
             icon: 'share-variant-outline',
