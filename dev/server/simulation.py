@@ -114,7 +114,8 @@ def expire_sessions(device_id: str, session: SessionDep) -> None:
 
 def create_simulation_app() -> FastAPI:
     # Hashing sign-in codes at full strength would take a fifth of the server's time.
-    patch("app.accounts.otp.pbkdf2_sha256", pbkdf2_sha256.using(rounds=1)).start()
+    fast_hasher = pbkdf2_sha256.using(rounds=1)  # type: ignore[no-untyped-call]
+    patch("app.accounts.otp.pbkdf2_sha256", fast_hasher).start()
     app = create_worker_app()
     app.include_router(router)
     app.middleware("http")(SimulatedEnvironment().apply_control_header)

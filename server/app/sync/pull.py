@@ -105,18 +105,28 @@ class PullPage:
         )
         return [TombstoneRow.model_validate(row) for row in rows]
 
+    def read_latest_sequence(self) -> int:
+        """Call it after reading the rows: one that changed meanwhile has left this page."""
+        if self.is_empty:
+            return self.end
+        statement = select(col(FacilityCounter.change_sequence)).where(
+            col(FacilityCounter.facility_id) == self.member.facility_id
+        )
+        return self.connection.execute(statement).scalar_one()
+
     def read_response_body(self, available_channels: list[Channel]) -> str:
         """Return the JSON text of a `PullResponse`."""
         changes = ",".join(
             f'"{table}":{self.read_json_rows(definition)}'
             for table, definition in TABLE_DEFINITIONS.items()
         )
-        has_more = self.end < self.counter.change_sequence
+        latest_sequence = self.read_latest_sequence()
+        has_more = self.end < latest_sequence
         metadata = PullMetadata(
             tombstones=self.read_tombstones(),
             cursor=format_cursor(self.counter, self.end),
             has_more=has_more,
-            progress=self.end / self.counter.change_sequence if has_more else 1,
+            progress=self.end / latest_sequence if has_more else 1,
             last_lot_number=self.counter.last_lot_number,
             available_channels=available_channels,
         ).model_dump_json(by_alias=True)

@@ -66,6 +66,16 @@ def test_pull_returns_only_rows_changed_since_the_cursor(owner_device, lot_id):
     assert [row["id"] for rows in page["changes"].values() for row in rows] == [customer_id]
 
 
+def test_page_that_lost_a_row_to_a_concurrent_edit_is_not_the_last(
+    session, owner, staff_device, lot_id
+):
+    page = pull.PullPage(session, owner.member, since=None)
+
+    staff_device.apply_items(build_edit("lots", lot_id, rawKg="205"))
+
+    assert PullResponse.model_validate_json(page.read_response_body([])).has_more
+
+
 def test_pull_without_changes_is_under_one_kilobyte(owner_device, lot_id):
     owner_device.pull_tables()
 
