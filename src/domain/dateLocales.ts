@@ -32,7 +32,7 @@ export const DATE_LOCALES: Record<Language, DateLocale> = {
     weekdays: 'ഞായറാഴ്ച തിങ്കളാഴ്ച ചൊവ്വാഴ്ച ബുധനാഴ്ച വ്യാഴാഴ്ച വെള്ളിയാഴ്ച ശനിയാഴ്ച'.split(
       ' ',
     ),
-    weekdaysShort: 'ഞായർ തിങ്കൾ ചൊവ്വ ബുധൻ വ്യാഴം വെള്ളി ശനി'.split(' '),
+    weekdaysShort: 'ഞാ തി ചൊ ബു വ്യാ വെ ശ'.split(' '),
   },
   ta: {
     months:

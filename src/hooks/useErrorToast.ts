@@ -1,3 +1,4 @@
+import {useCallback} from 'react';
 import {useToast} from '../context/ToastContext';
 import {useErrorMessage} from './useErrorMessage';
 
@@ -5,5 +6,8 @@ import {useErrorMessage} from './useErrorMessage';
 export function useErrorToast(): (error: unknown) => void {
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
-  return error => showToast(getErrorMessage(error), {isError: true});
+  return useCallback(
+    error => showToast(getErrorMessage(error), {isError: true}),
+    [showToast, getErrorMessage],
+  );
 }

@@ -66,11 +66,11 @@ export function useFormatters() {
         formatAmount(amountMinor, currency),
       formatSignedAmount: (amountMinor: MinorUnits) =>
         formatSignedAmount(amountMinor, currency),
-      /** Returns "52.5 kg", or a dash for null. */
+      /** Returns "52.5 kg" with a no-break space, or a dash for null. */
       formatKilograms: (weightGrams: Grams | null): string =>
         weightGrams === null
           ? MISSING_VALUE
-          : t('units.weight', {weight: formatWeight(weightGrams)}),
+          : `${formatWeight(weightGrams)}\u00a0${t('units.kg')}`,
       formatDay,
       formatRelativeTime,
       formatTime: (at: Timestamp) => formatLocalTime(at, timeZone),

@@ -12,29 +12,28 @@ export type FontWeightName = keyof typeof FONT_WEIGHTS;
 /** The largest system font scale that text follows. */
 export const MAX_FONT_SCALE = 2;
 
-// Malayalam and Tamil place vowel signs and conjuncts above and below the line.
-const LINE_HEIGHT_RATIOS: Record<Language, number> = {
-  en: 1.38,
-  ml: 1.5,
-  ta: 1.5,
-};
+const LATIN_METRICS = {lineHeightRatio: 1.38, titleSize: 20, largeBodySize: 16};
+// These scripts have marks above and below the line, and long words that must fit one line.
+const INDIC_METRICS = {lineHeightRatio: 1.5, titleSize: 18, largeBodySize: 15};
 
 export function createTypography(language: Language) {
+  const {lineHeightRatio, titleSize, largeBodySize} =
+    language === 'en' ? LATIN_METRICS : INDIC_METRICS;
   const createStyle = (fontSize: number, weight: FontWeightName) =>
     ({
       fontSize,
       fontWeight: FONT_WEIGHTS[weight],
       fontVariant: ['tabular-nums'],
-      lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIOS[language]),
+      lineHeight: Math.round(fontSize * lineHeightRatio),
     }) satisfies TextStyle;
 
   return {
     display: createStyle(34, 'bold'),
     headline: createStyle(24, 'bold'),
-    title: createStyle(20, 'bold'),
+    title: createStyle(titleSize, 'bold'),
     heading: createStyle(15, 'bold'),
-    rowTitle: createStyle(16, 'medium'),
-    bodyLarge: createStyle(16, 'regular'),
+    rowTitle: createStyle(largeBodySize, 'medium'),
+    bodyLarge: createStyle(largeBodySize, 'regular'),
     body: createStyle(14, 'regular'),
     label: createStyle(13, 'medium'),
     caption: createStyle(13, 'regular'),

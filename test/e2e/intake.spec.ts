@@ -85,6 +85,22 @@ test('a customer is created from the picker’s search text', async ({
   await expect(page.getByLabel('Raw weight')).toBeFocused();
 });
 
+test('a picked customer whom another device deletes must be chosen again', async ({
+  page,
+  device,
+  facility,
+}) => {
+  const customer = await facility.addCustomer();
+  await device.signIn(facility.owner);
+  await fillNewLot(page, 'Ravi T.', '250');
+  await facility.deleteRow('customers', customer.id);
+  await getButton(page, 'Customer: Choose a customer').waitFor();
+
+  await getButton(page, 'Save lot').click();
+
+  await expect(page.getByRole('alert')).toHaveText('Choose a customer.');
+});
+
 test('a repeated customer and weight is saved after a warning', async ({
   page,
   device,

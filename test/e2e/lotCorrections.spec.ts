@@ -72,6 +72,39 @@ test('a note edit keeps a weight that another device corrected meanwhile', async
   await expect(getFigure(page, 'Raw')).toContainText('205 kg');
 });
 
+test('an untouched field of Edit follows another device’s correction', async ({
+  page,
+  device,
+  facility,
+}) => {
+  const lot = await facility.addLot({stage: 'dried'});
+  await openLot(device, facility.owner, lot);
+  await chooseLotOption(page, 'Edit');
+  await page.getByLabel('Grade note').fill('Bold');
+
+  await facility.upsertRow('lots', {rawKg: '205'}, lot.id);
+
+  await expect(page.getByLabel('Raw weight')).toHaveValue('205');
+  await expect(page.getByText('will be reversed')).toBeHidden();
+});
+
+test('Edit still asks before discarding after another device’s correction', async ({
+  page,
+  device,
+  facility,
+}) => {
+  const lot = await facility.addLot();
+  await openLot(device, facility.owner, lot);
+  await chooseLotOption(page, 'Edit');
+  await page.getByLabel('Grade note').fill('Bold');
+  await facility.upsertRow('lots', {rawKg: '205'}, lot.id);
+  await expect(page.getByLabel('Raw weight')).toHaveValue('205');
+
+  await getButton(page, 'Close').click();
+
+  await expect(getButton(page, 'Discard')).toBeVisible();
+});
+
 test('a step back shows its reason on the timeline', async ({
   page,
   device,

@@ -97,7 +97,7 @@ test('Log weight updates the ratio and keeps the stage', async ({
   await page.getByLabel('Weight', {exact: true}).fill('125');
   await getButton(page, 'Save weight').click();
 
-  await expect(getTimeline(page)).toContainText(/Weighed125 kg.*Ratio 2\.00/);
+  await expect(getTimeline(page)).toContainText(/Weighed125\skg.*Ratio 2\.00/);
   await expect(page.getByRole('button', {name: 'Ravi T.'})).toContainText(
     'Drying',
   );
@@ -112,7 +112,7 @@ test('a swipe on the list advances the lot', async ({
   await device.signIn(facility.owner);
 
   await swipeLeft(getLotRow(page, lot.code));
-  await page.getByText('Mark as Drying').click();
+  await page.getByText('Advance stage').click();
   await getButton(page, 'Mark as Drying').click();
 
   await expect(getLotRow(page, lot.code)).toContainText('Drying');

@@ -88,3 +88,12 @@ test('the QR code follows the typed amount', async ({page}) => {
 
   await expect.poll(() => scanQrCode(page)).toContain('&am=600.00&');
 });
+
+test('Paid by UPI records the amount of the QR code', async ({page}) => {
+  await getButton(page, 'Advance stage').click();
+
+  await getButton(page, 'Paid by UPI').click();
+  await getButton(page, 'Mark as Picked up').click();
+
+  await expect(getFigure(page, 'Paid · UPI')).toContainText('₹1,400.00');
+});

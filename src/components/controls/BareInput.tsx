@@ -7,7 +7,7 @@ import {makeStyles, MAX_FONT_SCALE, SIZES} from '../../theme';
 const DEFERS_AUTO_FOCUS = Platform.OS === 'android';
 const AUTO_FOCUS_DELAY_MS = 250;
 
-export interface InputHandle {
+interface InputHandle {
   focus(): void;
 }
 
@@ -47,6 +47,8 @@ export function BareInput({
     <TextInput
       ref={inputRef}
       autoFocus={autoFocus && !DEFERS_AUTO_FOCUS}
+      // iOS keeps a multiline input above the keyboard only if it does not scroll itself.
+      scrollEnabled={!inputProps.multiline}
       keyboardAppearance={mode}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.secondaryText}

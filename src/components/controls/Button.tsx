@@ -66,7 +66,12 @@ export function Button({
       disabled={isDisabled}
       onPress={isBusy ? undefined : () => onPress()}
       style={[styles.target, isStretched && styles.stretched, style]}>
-      <View style={[styles.surface, styles[variant]]}>
+      <View
+        style={[
+          styles.surface,
+          isStretched && styles.stretchedSurface,
+          styles[variant],
+        ]}>
         <View style={[styles.content, isBusy && styles.invisible]}>
           {showsIcons && icon && (
             <Icon name={icon} size={iconSize} color={labelColor} />
@@ -117,10 +122,11 @@ const useStyles = makeStyles(({colors, spacing}) => ({
   surface: {
     justifyContent: 'center',
     minHeight: SIZES.control,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: RADII.control,
   },
+  stretchedSurface: {paddingHorizontal: 10},
   primary: {backgroundColor: colors.primary},
   tonal: {backgroundColor: colors.accentTint},
   destructive: {backgroundColor: colors.destructive},

@@ -1,9 +1,13 @@
+import {useEffect, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {makeStyles, RADII, SIZES} from '../../theme';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
 import type {ChoiceProps, ChoiceValue} from './Choice';
 import {TouchTarget} from './TouchTarget';
+
+// Part of the previous pill stays visible, to show that the row scrolls.
+const SELECTED_PILL_OFFSET = 96;
 
 /** Scrolls sideways to the edges of a parent with a padding of 16: a header, a card or a sheet. */
 export function PillFilters<Value extends ChoiceValue>({
@@ -13,8 +17,25 @@ export function PillFilters<Value extends ChoiceValue>({
   onChange,
 }: ChoiceProps<Value>) {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [offsetsByValue, setOffsetsByValue] = useState<Record<string, number>>(
+    {},
+  );
+  const selectedOffset = offsetsByValue[String(value)] ?? 0;
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, selectedOffset - SELECTED_PILL_OFFSET),
+    });
+  }, [selectedOffset]);
+
+  function recordOffset(pillValue: Value, offset: number) {
+    setOffsetsByValue(offsets => ({...offsets, [String(pillValue)]: offset}));
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -31,6 +52,9 @@ export function PillFilters<Value extends ChoiceValue>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(choice.value)}
+            onLayout={event =>
+              recordOffset(choice.value, event.nativeEvent.layout.x)
+            }
             style={styles.target}>
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               {choice.icon && (

@@ -13,6 +13,8 @@ export function SegmentedControl<Value extends ChoiceValue>({
   onChange,
 }: ChoiceProps<Value>) {
   const styles = useStyles();
+  // Short labels get equal widths, and a fifth of the track is left for a longer one.
+  const minWidth = `${80 / choices.length}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {choices.map(choice => {
@@ -25,7 +27,7 @@ export function SegmentedControl<Value extends ChoiceValue>({
             aria-label={choice.label}
             aria-checked={isSelected}
             onPress={() => onChange(choice.value)}
-            style={styles.target}>
+            style={[styles.target, {minWidth}]}>
             <View
               style={[styles.segment, isSelected && styles.selectedSegment]}>
               {choice.icon && (

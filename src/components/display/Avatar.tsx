@@ -7,11 +7,11 @@ import {Text} from './Text';
 const AVATAR_TONES: Tone[] = ['accent', 'teal', 'warning', 'success'];
 
 function selectTone(name: string): Tone {
-  const checksum = [...name].reduce(
-    (sum, character) => sum + character.charCodeAt(0),
+  const hash = [...name].reduce(
+    (value, character) => (value * 31 + character.charCodeAt(0)) % 997,
     0,
   );
-  return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'accent';
+  return AVATAR_TONES[hash % AVATAR_TONES.length] ?? 'accent';
 }
 
 /** Shows the initials of `name`, or a silhouette if it has no letters. */

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
 import {makeStyles, RADII, useTintStyle, type Tone} from '../../theme';
 import {Button} from '../controls/Button';
@@ -12,7 +13,7 @@ const DEFAULT_ICONS: Partial<Record<Tone, IconName>> = {
   success: 'check-circle',
 };
 
-export interface NoticeProps {
+interface NoticeProps {
   tone: Tone;
   icon?: IconName;
   title?: string;
@@ -84,9 +85,9 @@ export function Notice({
 /** Shows a failed action's `error` in the user's words, and nothing while it is null. */
 export function ErrorNotice({error}: {error: unknown}) {
   const getErrorMessage = useErrorMessage();
-  return error ? (
-    <Notice tone="error" message={getErrorMessage(error)} />
-  ) : null;
+  const message = error ? getErrorMessage(error) : undefined;
+  useAnnouncement(message);
+  return message ? <Notice tone="error" message={message} /> : null;
 }
 
 const useStyles = makeStyles(({spacing}) => ({

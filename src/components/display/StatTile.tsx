@@ -1,5 +1,6 @@
-import {Children, type PropsWithChildren} from 'react';
-import {View} from 'react-native';
+import {Children, useState, type PropsWithChildren} from 'react';
+import {View, type LayoutChangeEvent} from 'react-native';
+import {MISSING_VALUE} from '../../domain/numberFormatting';
 import {useIsCompactWidth} from '../../hooks/useIsCompactWidth';
 import {makeStyles, RADII, type ColorName, type TextVariant} from '../../theme';
 import {Span, Text} from './Text';
@@ -30,7 +31,7 @@ export function Stat({
         {label}
       </Text>
       <Text variant={variant} color={value === null ? 'text' : color}>
-        {value ?? '–'}
+        {value ?? MISSING_VALUE}
         {value !== null && unit !== undefined && (
           <Span
             color="secondaryText"
@@ -57,16 +58,34 @@ export function StatTile(statProps: StatProps) {
   );
 }
 
-/** Gives its children equal widths, and wraps when a figure needs more. */
+// Just under 100, so that rounding cannot wrap the last cell.
+const EQUAL_CELLS_PERCENT = 99.9;
+const UNEQUAL_CELLS_PERCENT = 60;
+
+/** Gives its children equal widths. A wider one takes space from the others before the row wraps. */
 export function StatRow({children}: PropsWithChildren) {
   const styles = useStyles();
+  const [hasWideCell, setHasWideCell] = useState(false);
   const cells = Children.toArray(children);
-  // Just under 100% in total, so that rounding cannot wrap the last cell.
-  const minWidth = `${99.9 / cells.length}%` as const;
+  const sharedPercent = hasWideCell
+    ? UNEQUAL_CELLS_PERCENT
+    : EQUAL_CELLS_PERCENT;
+  const minWidth = `${sharedPercent / cells.length}%` as const;
+
+  function detectWrapping({nativeEvent}: LayoutChangeEvent) {
+    if (nativeEvent.layout.y > 0) {
+      setHasWideCell(true);
+    }
+  }
+
   return (
     <View style={styles.row}>
-      {Children.map(cells, cell => (
-        <View style={[styles.cell, {minWidth}]}>{cell}</View>
+      {Children.map(cells, (cell, index) => (
+        <View
+          onLayout={index === cells.length - 1 ? detectWrapping : undefined}
+          style={[styles.cell, {minWidth}]}>
+          {cell}
+        </View>
       ))}
     </View>
   );

@@ -2,6 +2,7 @@ import type {PropsWithChildren} from 'react';
 import type {Control, FieldPath, FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useInputErrorMessage} from '../../hooks/useInputErrorMessage';
 import {makeStyles, RADII} from '../../theme';
 import {Text} from '../display/Text';
@@ -25,6 +26,22 @@ export interface FormFieldProps<
   name: FieldPath<Values>;
 }
 
+/** An error or a warning under a control. Screen readers announce it. */
+export function FieldAlert({
+  text,
+  tone = 'error',
+}: {
+  text: string;
+  tone?: 'error' | 'warning';
+}) {
+  useAnnouncement(text);
+  return (
+    <Text role="alert" aria-live="polite" variant="label" color={tone}>
+      {text}
+    </Text>
+  );
+}
+
 /** The label above a control, and the hint or error under it. */
 export function Field({
   label,
@@ -44,9 +61,7 @@ export function Field({
       </Text>
       {children}
       {errorText ? (
-        <Text role="alert" aria-live="polite" variant="label" color="error">
-          {errorText}
-        </Text>
+        <FieldAlert text={errorText} />
       ) : (
         hint !== undefined && (
           <Text variant="caption" color="secondaryText">

@@ -7,7 +7,7 @@ import {BareInput, type BareInputProps} from '../controls/BareInput';
 import {Text} from '../display/Text';
 import {Field, useInputFrameStyle, type FormFieldProps} from './Field';
 
-export interface InputBoxProps extends Omit<BareInputProps, 'style'> {
+interface InputBoxProps extends Omit<BareInputProps, 'style'> {
   hasError?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;

@@ -8,7 +8,8 @@ import {useSheet} from '../overlays/useSheet';
 export interface FormWarning {
   title: string;
   message: string;
-  cancelLabel?: string;
+  /** The label of the button that returns to the form. */
+  editLabel?: string;
 }
 
 interface BlockedSave {
@@ -16,6 +17,7 @@ interface BlockedSave {
   save(): void;
 }
 
+/** Returning to the form is the primary action, so that a habitual tap does not save a typing error. */
 function WarningSheet({
   warning,
   save,
@@ -27,13 +29,15 @@ function WarningSheet({
     <ConfirmationSheet
       icon="alert-outline"
       tone="warning"
-      cancelLabel={t('form.keepEditing')}
-      confirmLabel={t('actions.saveAnyway')}
-      onConfirm={() => {
+      title={warning.title}
+      message={warning.message}
+      confirmLabel={warning.editLabel ?? t('form.keepEditing')}
+      onConfirm={overlayProps.onClose}
+      cancelLabel={t('actions.saveAnyway')}
+      onCancel={() => {
         overlayProps.onClose();
         queue.runAfterDismissal(save);
       }}
-      {...warning}
       {...overlayProps}
     />
   );

@@ -114,8 +114,8 @@ export function SwitchRow({
         <View aria-hidden style={styles.switch}>
           <Switch
             value={isOn}
-            thumbColor={isOn ? colors.primary : colors.secondaryText}
-            trackColor={{true: colors.primaryMuted, false: colors.border}}
+            thumbColor={isOn ? colors.primary : colors.fixedWhite}
+            trackColor={{true: colors.primaryMuted, false: colors.switchTrack}}
           />
         </View>
       }

@@ -4,7 +4,7 @@ import {TouchTarget} from '../controls/TouchTarget';
 import {Icon, type IconName} from '../display/Icon';
 import {Text} from '../display/Text';
 
-/** A row's `rightOpenValue` is `-SWIPE_ACTION_WIDTH * actions.length`. */
+/** The `actionsWidth` of `SwipeList` is this times the number of actions. */
 export const SWIPE_ACTION_WIDTH = 84;
 
 export interface SwipeAction {

@@ -3,7 +3,7 @@ import {FlatList} from 'react-native';
 import {SwipeListView} from 'react-native-swipe-list-view';
 import type {PagedQuery} from '../../hooks/usePagedQuery';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
-import {useScreenListProps} from '../layout/Screen';
+import {ScreenScrollView, useScreenListProps} from '../layout/Screen';
 import {ErrorState} from '../states/ProblemStates';
 import {SkeletonState} from '../states/SkeletonState';
 
@@ -48,7 +48,11 @@ export function SwipeList<Item extends {id: string}>({
   );
 
   if (query.error) {
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
+    return (
+      <ScreenScrollView>
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      </ScreenScrollView>
+    );
   }
   if (!query.items) {
     return <SkeletonState />;
@@ -75,7 +79,7 @@ export function SwipeList<Item extends {id: string}>({
       disableHiddenLayoutCalculation
       directionalDistanceChangeThreshold={SWIPE_START_DISTANCE}
       rightOpenValue={-actionsWidth}
-      useNativeDriver={false}
+      useNativeDriver
     />
   );
 }

@@ -1,8 +1,9 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
 import type {DraftPhoto} from '../../services/photos/photoRepository';
-import {makeStyles} from '../../theme';
+import {makeStyles, useColors} from '../../theme';
 import type {ScreenProps} from '../../types/navigation';
 import type {CameraCallerName} from '../../types/navigation/photos';
 import {generateId} from '../../utils/generateId';
@@ -32,14 +33,17 @@ function useCameraPicker(onPicked: (uris: string[]) => void): () => void {
   return () => navigation.navigate('Camera', {callerName: name});
 }
 
-/** Offers the camera or the gallery. */
-export function AddPhotoTile({
-  onPicked,
-}: {
+interface AddPhotoTileProps {
+  /** Shows a spinner while picked photos are being stored. */
+  isBusy?: boolean;
   onPicked(drafts: DraftPhoto[]): void;
-}) {
+}
+
+/** Offers the camera or the gallery. */
+export function AddPhotoTile({isBusy = false, onPicked}: AddPhotoTileProps) {
   const {t} = useTranslation('photos');
   const styles = useStyles();
+  const colors = useColors();
   const sheet = useSheet();
   const reportDrafts = (uris: string[]) =>
     onPicked(uris.map(uri => ({id: generateId(), uri})));
@@ -47,8 +51,16 @@ export function AddPhotoTile({
   const openGallery = useGalleryPicker(reportDrafts);
   return (
     <>
-      <PhotoTile aria-label={t('add')} onPress={sheet.open} style={styles.tile}>
-        <Icon name="camera-plus-outline" color="accent" />
+      <PhotoTile
+        aria-label={t('add')}
+        aria-busy={isBusy}
+        onPress={sheet.open}
+        style={styles.tile}>
+        {isBusy ? (
+          <ActivityIndicator aria-hidden color={colors.accent} />
+        ) : (
+          <Icon name="camera-plus-outline" color="accent" />
+        )}
         <Text
           variant="small"
           weight="medium"
@@ -56,7 +68,7 @@ export function AddPhotoTile({
           align="center"
           numberOfLines={2}
           adjustsFontSizeToFit>
-          {t('add')}
+          {t('addShort')}
         </Text>
       </PhotoTile>
       <OptionsSheet

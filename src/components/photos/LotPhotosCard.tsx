@@ -46,7 +46,9 @@ export function LotPhotosCard({lotId}: {lotId: string}) {
         {photos.map((photo, index) => (
           <LotPhotoTile key={photo.id} photo={photo} index={index} />
         ))}
-        {canRecordWork && <AddPhotoTile onPicked={save.mutate} />}
+        {canRecordWork && (
+          <AddPhotoTile isBusy={save.isPending} onPicked={save.mutate} />
+        )}
       </PhotoGrid>
       {pendingCount > 0 && (
         <Text variant="caption" color="secondaryText">

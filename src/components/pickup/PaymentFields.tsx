@@ -7,6 +7,7 @@ import {
   paymentMethodField,
 } from '../../domain/fieldSchemas';
 import {useFormatters} from '../../hooks/useFormatters';
+import {makeStyles} from '../../theme';
 import type {MinorUnits} from '../../types/entities';
 import {Button} from '../controls/Button';
 import {PaymentMethodField} from '../customers/PaymentMethodField';
@@ -35,14 +36,24 @@ export function PaymentFields({
 }: PaymentFieldsProps) {
   const {t} = useTranslation(['pickup', 'common']);
   const {currencySymbol} = useFormatters();
-  const amountText = useWatch({control, name: 'amountMinor'});
+  const styles = useStyles();
+  const [amountText, method] = useWatch({
+    control,
+    name: ['amountMinor', 'method'],
+  });
   const amountMinor = optionalPaymentAmountField.safeParse(amountText).data;
+  const upiAmountMinor = amountMinor ?? balanceMinor;
 
-  function fillFullAmount() {
-    setValue('amountMinor', encodeAmount(balanceMinor), {
+  function fillAmount(newAmountMinor: MinorUnits) {
+    setValue('amountMinor', encodeAmount(newAmountMinor), {
       shouldDirty: true,
       shouldValidate: true,
     });
+  }
+
+  function fillUpiPayment() {
+    fillAmount(upiAmountMinor);
+    setValue('method', 'upi');
   }
 
   return (
@@ -59,7 +70,7 @@ export function PaymentFields({
             <Button
               variant="text"
               label={t('payInFull')}
-              onPress={fillFullAmount}
+              onPress={() => fillAmount(balanceMinor)}
             />
           )
         }
@@ -76,7 +87,18 @@ export function PaymentFields({
           <PaymentMethodField control={control} name="method" />
         </>
       )}
-      <UpiPaymentCard amountMinor={amountMinor ?? balanceMinor} />
+      <UpiPaymentCard amountMinor={upiAmountMinor}>
+        {(method !== 'upi' || !amountMinor) && (
+          <Button
+            variant="outline"
+            label={t('upi.fillPayment')}
+            onPress={fillUpiPayment}
+            style={styles.upiButton}
+          />
+        )}
+      </UpiPaymentCard>
     </>
   );
 }
+
+const useStyles = makeStyles({upiButton: {alignSelf: 'flex-start'}});

@@ -4,9 +4,11 @@ import {useToast} from '../../context/ToastContext';
 import {useCustomerDetail} from '../../hooks/useCustomerDetail';
 import {useFormatters} from '../../hooks/useFormatters';
 import {usePrinting} from '../../hooks/usePrinting';
+import {BottomSheet} from '../overlays/BottomSheet';
 import type {OverlayProps} from '../overlays/SlidingModal';
 import {useOpenCount} from '../overlays/useOpenCount';
 import {useSheet} from '../overlays/useSheet';
+import {ErrorState} from '../states/ProblemStates';
 import {PickupFormSheet, type SavedPickup} from './PickupFormSheet';
 import {ReceiptSheet} from './ReceiptSheet';
 
@@ -26,7 +28,7 @@ export function PickupSheet({
   const {formatKilograms} = useFormatters();
   const {printPickupReceipt} = usePrinting();
   const showToast = useToast();
-  const customerDetail = useCustomerDetail(customerId).data;
+  const {data: customerDetail, error, refetch} = useCustomerDetail(customerId);
   const openCount = useOpenCount(overlayProps.isOpen);
   const receiptSheet = useSheet();
   const [savedPickup, setSavedPickup] = useState<SavedPickup | null>(null);
@@ -48,6 +50,11 @@ export function PickupSheet({
 
   return (
     <>
+      {error && !customerDetail && (
+        <BottomSheet {...overlayProps} title={t('title')}>
+          <ErrorState error={error} onRetry={refetch} />
+        </BottomSheet>
+      )}
       {customerDetail && (
         <PickupFormSheet
           key={openCount}

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useMemo, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
@@ -41,8 +41,11 @@ function QrCode({content, label}: {content: string; label: string}) {
   );
 }
 
-/** Renders nothing unless the facility can take `amountMinor` by UPI. */
-export function UpiPaymentCard({amountMinor}: {amountMinor: MinorUnits}) {
+/** Renders nothing unless the facility can take `amountMinor` by UPI. `children` follow the text. */
+export function UpiPaymentCard({
+  amountMinor,
+  children,
+}: PropsWithChildren<{amountMinor: MinorUnits}>) {
   const {t} = useTranslation('pickup');
   const styles = useStyles();
   const facility = useFacility();
@@ -61,9 +64,10 @@ export function UpiPaymentCard({amountMinor}: {amountMinor: MinorUnits}) {
         </Text>
         <Text variant="title">{formatAmount(amountMinor)}</Text>
         <Text variant="caption">{facility.upiId}</Text>
-        <Text variant="small" color="secondaryText" style={styles.hint}>
+        <Text variant="small" color="secondaryText">
           {t('upi.hint')}
         </Text>
+        {children}
       </View>
     </View>
   );
@@ -81,6 +85,5 @@ const useStyles = makeStyles(({colors, spacing}) => ({
     backgroundColor: colors.input,
   },
   qrCode: {borderRadius: RADII.tile, backgroundColor: colors.fixedWhite},
-  texts: {flexGrow: 1, flexBasis: 120},
-  hint: {marginTop: spacing.sm},
+  texts: {flexGrow: 1, flexBasis: 160},
 }));

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useErrorMessage} from '../../hooks/useErrorMessage';
+import {ScreenScrollView} from '../layout/Screen';
 import {EmptyState} from './EmptyState';
 
 export function NoResultsState({
@@ -40,20 +41,23 @@ export function ErrorState({
   );
 }
 
-/** `title` names the record, as in "This lot is no longer here". */
+/** The child of a `Screen`. `title` names the record, as in "This lot is no longer here". */
 export function RecordDeletedState({title}: {title: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
-    <EmptyState
-      illustration="deleted"
-      title={title}
-      message={t('states.deletedMessage')}
-      action={{
-        label: t('actions.goBack'),
-        variant: 'tonal',
-        onPress: navigation.goBack,
-      }}
-    />
+    <ScreenScrollView>
+      {' '}
+      <EmptyState
+        illustration="deleted"
+        title={title}
+        message={t('states.deletedMessage')}
+        action={{
+          label: t('actions.goBack'),
+          variant: 'tonal',
+          onPress: navigation.goBack,
+        }}
+      />
+    </ScreenScrollView>
   );
 }

@@ -11,6 +11,7 @@ import {
   Screen,
   ScreenScrollView,
   SummaryRow,
+  Text,
   useDiscardGuard,
   useWarningGuard,
   type FormWarning,
@@ -23,7 +24,9 @@ import {previewWeight} from '../../domain/weightPreview';
 import {sumWeights} from '../../domain/weights';
 import {useAdvanceLots} from '../../hooks/useAdvanceLots';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useSelection} from '../../hooks/useSelection';
 import type {BatchLot} from '../../services/database/queries/batchLots';
+import {makeStyles} from '../../theme';
 import type {ScreenProps} from '../../types/navigation';
 import {DryWeightRow} from './DryWeightRow';
 import {createDryWeightsSchema} from './dryWeightsSchema';
@@ -53,16 +56,19 @@ function TotalsCard({lots}: {lots: BatchLot[]}) {
 
 export function BatchDryWeightsScreen({route}: ScreenProps<'BatchDryWeights'>) {
   const {lotIds} = route.params;
-  const {t} = useTranslation(['batch', 'common']);
+  const {t} = useTranslation(['batch', 'lots', 'common']);
+  const styles = useStyles();
+  const {selectedIds, toggleId} = useSelection(lotIds);
   const finishBatch = useFinishBatch();
   const advance = useAdvanceLots();
   const query = useBatchLots('drying');
   // A lot that another device moves drops out, and the other typed weights stay.
-  const lots = (query.data ?? []).filter(lot => lotIds.includes(lot.id));
-  const skippedCount = lotIds.length - lots.length;
+  const lots = (query.data ?? []).filter(lot => selectedIds.has(lot.id));
+  const skippedCount = selectedIds.size - lots.length;
 
   const {control, handleSubmit, setFocus, formState} = useForm({
     resolver: zodResolver(createDryWeightsSchema(lots)),
+    mode: 'onTouched',
     defaultValues: Object.fromEntries(lotIds.map(lotId => [lotId, ''])),
   });
   const {discardSheet, leaveWithoutAsking} = useDiscardGuard(formState.isDirty);
@@ -143,6 +149,13 @@ export function BatchDryWeightsScreen({route}: ScreenProps<'BatchDryWeights'>) {
             )}
             {lots.length > 0 && (
               <>
+                <Text
+                  variant="small"
+                  color="secondaryText"
+                  align="right"
+                  style={styles.columnTitle}>
+                  {t('lots:figures.ratioAndYield')}
+                </Text>
                 <RowGroup>
                   {lots.map((lot, index) => (
                     <DryWeightRow
@@ -152,6 +165,7 @@ export function BatchDryWeightsScreen({route}: ScreenProps<'BatchDryWeights'>) {
                       autoFocus={lot.id === lotIds[0]}
                       nextLotId={lots[index + 1]?.id}
                       focusLot={setFocus}
+                      onExclude={lots.length > 1 ? toggleId : undefined}
                     />
                   ))}
                 </RowGroup>
@@ -166,3 +180,7 @@ export function BatchDryWeightsScreen({route}: ScreenProps<'BatchDryWeights'>) {
     </Screen>
   );
 }
+
+const useStyles = makeStyles(({spacing}) => ({
+  columnTitle: {marginRight: spacing.lg, marginBottom: -spacing.xs},
+}));

@@ -2,9 +2,10 @@ import {memo} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {InputBox, Text} from '../../components';
-import {formatRatio} from '../../domain/numberFormatting';
+import {Button, FieldAlert, InputBox, Text} from '../../components';
+import {formatRatio, formatYieldPercent} from '../../domain/numberFormatting';
 import {previewWeight} from '../../domain/weightPreview';
+import {calculateYieldPercent} from '../../domain/weights';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useInputErrorMessage} from '../../hooks/useInputErrorMessage';
 import type {BatchLot} from '../../services/database/queries/batchLots';
@@ -19,16 +20,30 @@ interface DryWeightRowProps {
   /** Undefined on the last row. */
   nextLotId: string | undefined;
   focusLot(lotId: string): void;
+  /** Offered for a missing weight. Undefined if the lot is the only one. */
+  onExclude: ((lotId: string) => void) | undefined;
 }
 
 export const DryWeightRow = memo(
-  ({lot, control, autoFocus, nextLotId, focusLot}: DryWeightRowProps) => {
+  ({
+    lot,
+    control,
+    autoFocus,
+    nextLotId,
+    focusLot,
+    onExclude,
+  }: DryWeightRowProps) => {
     const {t} = useTranslation(['batch', 'lots', 'common', 'errors']);
     const styles = useStyles();
     const {formatCustomerName, formatKilograms} = useFormatters();
-    const {field, fieldState} = useController({control, name: lot.id});
+    const {field, fieldState, formState} = useController({
+      control,
+      name: lot.id,
+    });
+    const isEmpty = field.value === '';
+    // Sacks reach the scale in any order, so an empty field is an error only on submit.
     const errorText = useInputErrorMessage(
-      fieldState.error?.message,
+      formState.isSubmitted || !isEmpty ? fieldState.error?.message : undefined,
       field.value,
     );
     const preview = previewWeight(field.value, {
@@ -66,29 +81,42 @@ export const DryWeightRow = memo(
               value={field.value}
               onChangeText={field.onChange}
               onBlur={field.onBlur}
-              hasError={fieldState.invalid}
+              hasError={errorText !== undefined}
               inputStyle={styles.input}
             />
           </View>
-          <View role="group" accessible style={styles.ratioColumn}>
-            <Text variant="small" color="secondaryText">
-              {t('lots:figures.ratio')}
-            </Text>
+          <View
+            role="group"
+            accessible
+            accessibilityHint={t('lots:figures.ratioAndYield')}
+            style={styles.ratioColumn}>
             <Text
               variant="heading"
               color={preview?.warning ? 'warning' : 'accent'}>
               {formatRatio(preview?.ratioHundredths ?? null)}
             </Text>
+            {preview && (
+              <Text variant="small" color="secondaryText">
+                {formatYieldPercent(
+                  calculateYieldPercent(lot.rawGrams, preview.weightGrams),
+                )}
+              </Text>
+            )}
           </View>
         </View>
         {problemText !== undefined && (
-          <Text
-            role="alert"
-            aria-live="polite"
-            variant="label"
-            color={errorText ? 'error' : 'warning'}>
-            {problemText}
-          </Text>
+          <FieldAlert
+            text={problemText}
+            tone={errorText ? 'error' : 'warning'}
+          />
+        )}
+        {onExclude && isEmpty && errorText !== undefined && (
+          <Button
+            variant="outline"
+            label={t('weights.exclude')}
+            onPress={() => onExclude(lot.id)}
+            style={styles.excludeButton}
+          />
         )}
       </View>
     );
@@ -101,5 +129,6 @@ const useStyles = makeStyles(({spacing}) => ({
   texts: {flex: 1},
   inputColumn: {width: 88},
   input: {textAlign: 'right', fontWeight: FONT_WEIGHTS.medium},
-  ratioColumn: {minWidth: 48, alignItems: 'flex-end'},
+  ratioColumn: {minWidth: 52, alignItems: 'flex-end'},
+  excludeButton: {alignSelf: 'flex-start'},
 }));

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
@@ -32,6 +32,14 @@ export function CustomerField({control, onPicked}: CustomerFieldProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(field.value === '');
   const customerFormSheet = useSheet();
   const [newCustomerText, setNewCustomerText] = useState('');
+
+  // Otherwise the lot would be saved for a customer whom the field no longer shows.
+  const isCustomerDeleted = field.value !== '' && detail === null;
+  useEffect(() => {
+    if (isCustomerDeleted) {
+      field.onChange('');
+    }
+  }, [isCustomerDeleted, field]);
 
   function openCustomerForm(searchText: string) {
     setNewCustomerText(searchText);

@@ -1,13 +1,14 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
   FormScreen,
+  NestedHeader,
   QueryContent,
   RecordDeletedState,
+  Screen,
   useDiscardGuard,
   useWarningGuard,
   type FormWarning,
@@ -36,16 +37,16 @@ function EditLotForm({detail: {lot, events}}: {detail: LotDetail}) {
   const navigation = useNavigation();
   const {formatKilograms} = useFormatters();
   const showToast = useToast();
-  // Compared with the live lot, an untouched field would revert another device's edit.
-  const [initialFields] = useState<LotFields>(lot);
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(createLotFormSchema(lot)),
-    defaultValues: {
-      customerId: initialFields.customerId,
-      rawGrams: formatPlainWeight(initialFields.rawGrams),
-      bagCount: initialFields.bagCount?.toString() ?? '',
-      gradeNote: initialFields.gradeNote ?? '',
+    // An untouched field follows another device's edit, so that saving does not revert it.
+    values: {
+      customerId: lot.customerId,
+      rawGrams: formatPlainWeight(lot.rawGrams),
+      bagCount: lot.bagCount?.toString() ?? '',
+      gradeNote: lot.gradeNote ?? '',
     },
+    resetOptions: {keepDirtyValues: true},
   });
   const {discardSheet, leaveWithoutAsking} = useDiscardGuard(formState.isDirty);
   const {guardSave, warningSheet} = useWarningGuard();
@@ -65,7 +66,7 @@ function EditLotForm({detail: {lot, events}}: {detail: LotDetail}) {
           weight: formatKilograms(dryGrams),
           ratio: formatRatio(calculateRatio(rawGrams, dryGrams)),
         }),
-        cancelLabel: t('weight.change'),
+        editLabel: t('weight.change'),
       }
     );
   }
@@ -76,7 +77,7 @@ function EditLotForm({detail: {lot, events}}: {detail: LotDetail}) {
   }
 
   const submitForm = handleSubmit(fields => {
-    const changes = pickChangedFields(initialFields, fields);
+    const changes = pickChangedFields<LotFields>(lot, fields);
     guardSave(findWarning(changes), () =>
       save.mutate(changes, {onSuccess: finishSave}),
     );
@@ -126,10 +127,10 @@ export function EditLotScreen({route}: ScreenProps<'EditLot'>) {
     return <EditLotForm detail={query.data} />;
   }
   return (
-    <FormScreen title={t('edit.title')}>
+    <Screen header={<NestedHeader title={t('edit.title')} backIcon="close" />}>
       <QueryContent query={query}>
         {() => <RecordDeletedState title={t('detail.deleted')} />}
       </QueryContent>
-    </FormScreen>
+    </Screen>
   );
 }

@@ -1,7 +1,10 @@
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, NumberField, TextField} from '../../components';
+import {useAppearance} from '../../context/AppearanceContext';
+import {useIsCompactWidth} from '../../hooks/useIsCompactWidth';
 import {makeStyles} from '../../theme';
 import {CustomerField} from './CustomerField';
 import type {LotFormControl} from './lotFormSchema';
@@ -24,12 +27,20 @@ export function LotFormFields({
   const styles = useStyles();
   const [isWeightAutoFocused, setIsWeightAutoFocused] =
     useState(startsOnWeight);
+  const isWeightEmpty = useWatch({
+    control,
+    name: 'rawGrams',
+    compute: text => text === '',
+  });
+  const {language} = useAppearance();
+  // Only the English labels are short enough to share a line.
+  const isStacked = useIsCompactWidth() || language !== 'en';
   return (
     <>
       <Card>
         <CustomerField
           control={control}
-          onPicked={() => setIsWeightAutoFocused(true)}
+          onPicked={() => setIsWeightAutoFocused(isWeightEmpty)}
         />
       </Card>
       <Card style={styles.weightCard}>
@@ -45,7 +56,7 @@ export function LotFormFields({
         {chargePreview}
       </Card>
       <Card>
-        <View style={styles.row}>
+        <View style={isStacked ? styles.column : styles.row}>
           <NumberField
             control={control}
             name="bagCount"
@@ -53,14 +64,14 @@ export function LotFormFields({
             isOptional
             size="regular"
             inputMode="numeric"
-            style={styles.bags}
+            style={!isStacked && styles.bags}
           />
           <TextField
             control={control}
             name="gradeNote"
             label={t('gradeNote')}
             isOptional
-            style={styles.gradeNote}
+            style={!isStacked && styles.gradeNote}
           />
         </View>
         {children}
@@ -71,12 +82,8 @@ export function LotFormFields({
 
 const useStyles = makeStyles(({spacing}) => ({
   weightCard: {gap: 10},
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 10,
-    rowGap: spacing.md,
-  },
-  bags: {flexGrow: 1, flexBasis: 100},
-  gradeNote: {flexGrow: 5, flexBasis: 150},
+  column: {gap: spacing.md},
+  row: {flexDirection: 'row', gap: 10},
+  bags: {flex: 3},
+  gradeNote: {flex: 5},
 }));

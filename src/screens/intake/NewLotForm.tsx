@@ -52,9 +52,6 @@ export function NewLotForm({
     resolver: zodResolver(newLotSchema),
     defaultValues: {customerId, rawGrams: '', bagCount: '', gradeNote: ''},
   });
-  const {discardSheet} = useDiscardGuard(
-    formState.isDirty || draftPhotos.length > 0,
-  );
   const {guardSave, warningSheet} = useWarningGuard();
 
   function describeDuplicate(lot: Lot): FormWarning {
@@ -91,6 +88,10 @@ export function NewLotForm({
           save.mutate(fields),
         ),
     },
+  );
+  // While the save waits for the server's code, the lot is stored and cannot be discarded.
+  const {discardSheet} = useDiscardGuard(
+    (formState.isDirty || draftPhotos.length > 0) && !save.isPending,
   );
 
   return (

@@ -52,6 +52,8 @@ export function SavedLotSummary({lot, onNextLot}: SavedLotSummaryProps) {
             role="heading"
             variant="display"
             align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             allowFontScaling={false}
             style={styles.code}>
             {lot.code}
@@ -94,6 +96,7 @@ const useStyles = makeStyles(({colors, spacing}) => ({
   tallCard: {gap: spacing.xl},
   codeBox: {
     alignSelf: 'stretch',
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.lg,
     borderRadius: RADII.card,
     backgroundColor: colors.accentTint,

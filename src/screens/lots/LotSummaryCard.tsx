@@ -1,27 +1,19 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {
-  Avatar,
-  Card,
-  Chip,
-  ListRow,
-  StageChip,
-  SummaryRow,
-  Text,
-} from '../../components';
+import {Card, SummaryRow, Text} from '../../components';
 import {LotFigures} from '../../components/lots/LotFigures';
-import {useFacility, usePermissions} from '../../context/FacilityContext';
+import {useFacility} from '../../context/FacilityContext';
 import {calculateCharge, deriveLotState} from '../../domain/lotRules';
-import {formatRatio, formatYieldPercent} from '../../domain/numberFormatting';
+import {formatYieldPercent} from '../../domain/numberFormatting';
 import {getEffectiveRate} from '../../domain/rates';
 import {calculateYieldPercent} from '../../domain/weights';
-import {useCustomerDetail} from '../../hooks/useCustomerDetail';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {LotDetail} from '../../services/database/queries/lotDetail';
 import {makeStyles} from '../../theme';
 import type {Lot} from '../../types/entities';
 import {joinDetails} from '../../utils/joinDetails';
+import {LotCustomerRow} from './LotCustomerRow';
+import {useUsualRatioText} from './useUsualRatioText';
 
 function ChargeRow({detail: {lot, customer, events}}: {detail: LotDetail}) {
   const {t} = useTranslation('lots');
@@ -52,58 +44,22 @@ function ChargeRow({detail: {lot, customer, events}}: {detail: LotDetail}) {
 
 function YieldText({lot}: {lot: Lot}) {
   const {t} = useTranslation('lots');
-  const customerDetail = useCustomerDetail(lot.customerId).data;
   const yieldPercent = calculateYieldPercent(lot.rawGrams, lot.dryGrams);
-  // For a customer's only lot, the usual ratio would repeat the lot's own.
-  const usualRatio =
-    customerDetail && customerDetail.lotCount > 1
-      ? customerDetail.usualRatioHundredths
-      : null;
+  const usualRatioText = useUsualRatioText(lot);
   const text = joinDetails(
     yieldPercent !== null &&
       t('figures.yieldValue', {percent: formatYieldPercent(yieldPercent)}),
-    usualRatio !== null &&
-      t('figures.usualRatio', {ratio: formatRatio(usualRatio)}),
+    usualRatioText,
   );
   return text ? <Text color="secondaryText">{text}</Text> : null;
 }
 
 export function LotSummaryCard({detail}: {detail: LotDetail}) {
   const {lot} = detail;
-  const {t} = useTranslation(['lots', 'messages']);
   const styles = useStyles();
-  const navigation = useNavigation();
-  const {canRecordWork} = usePermissions();
-  const {formatCustomerName} = useFormatters();
-
-  function openCustomer() {
-    navigation.navigate(
-      'CustomerDetail',
-      {customerId: lot.customerId},
-      {pop: true},
-    );
-  }
-
   return (
     <Card isFlush>
-      <ListRow
-        title={formatCustomerName(lot.customerName)}
-        subtitle={joinDetails(
-          lot.bagCount !== null && t('figures.bagCount', {count: lot.bagCount}),
-          lot.gradeNote,
-        )}
-        leading={<Avatar name={lot.customerName} />}
-        trailing={
-          <View style={styles.chips}>
-            <StageChip stage={lot.stage} />
-            {canRecordWork && lot.isUndelivered && (
-              <Chip tone="error" label={t('messages:notDelivered')} />
-            )}
-          </View>
-        }
-        accessibilityHint={t('detail.openCustomer')}
-        onPress={canRecordWork ? openCustomer : undefined}
-      />
+      <LotCustomerRow lot={lot} />
       <View style={styles.body}>
         <LotFigures lot={lot} hasTiles />
         <View style={styles.summary}>
@@ -116,7 +72,6 @@ export function LotSummaryCard({detail}: {detail: LotDetail}) {
 }
 
 const useStyles = makeStyles(({spacing}) => ({
-  chips: {alignItems: 'flex-end', gap: spacing.xs, maxWidth: '45%'},
   body: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: 14},
   summary: {gap: spacing.xs},
 }));

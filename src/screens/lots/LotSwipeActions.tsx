@@ -20,7 +20,7 @@ interface LotSwipeActionsProps {
 
 export const LotSwipeActions = memo(
   ({lot, onAdvance, onClose}: LotSwipeActionsProps) => {
-    const {t} = useTranslation(['lots', 'common']);
+    const {t} = useTranslation('lots');
     const {printLotSlip, shareLotSlip} = usePrinting();
     const nextStage = getNextStage(lot.stage);
 
@@ -31,16 +31,14 @@ export const LotSwipeActions = memo(
 
     const actions: SwipeAction[] = [
       {
-        label: t('actions.reprintSlip'),
+        label: t('actions.printSlip'),
         icon: 'printer-outline',
         tone: 'accent',
         onPress: () => runAction(printLotSlip),
       },
       nextStage
         ? {
-            label: t('actions.markAs', {
-              stage: t(`common:stages.${nextStage}`),
-            }),
+            label: t('actions.advanceStage'),
             ...STAGE_STYLES[nextStage],
             onPress: () => runAction(onAdvance),
           }

@@ -20,6 +20,7 @@ export const batch = {
     title: 'Dry weights',
     inputLabel: 'Dry weight of {{code}}',
     enteredCount: '{{enteredCount}} of {{totalCount}} entered',
+    exclude: 'Leave in Drying',
     skipped_one: '{{count}} lot was changed on another phone and is left out.',
     skipped_other:
       '{{count}} lots were changed on another phone and are left out.',

@@ -1,6 +1,7 @@
 export const photos = {
   title: 'Photos',
   add: 'Add photo',
+  addShort: 'Add photo',
   sources: {camera: 'Take a photo', gallery: 'Choose from gallery'},
   galleryFailed:
     'The gallery could not be opened. Try again, or use the camera.',

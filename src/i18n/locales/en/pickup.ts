@@ -10,6 +10,7 @@ export const pickup = {
   upi: {
     qrCode: 'UPI QR code',
     title: 'Scan to pay by UPI',
+    fillPayment: 'Paid by UPI',
     hint: 'Check that the money has arrived.',
   },
   saved: '{{weight}} handed over',

@@ -22,6 +22,7 @@ export const batch: Locale['batch'] = {
     title: 'ഉണക്കത്തൂക്കം',
     inputLabel: '{{code}}: ഉണക്കത്തൂക്കം',
     enteredCount: '{{enteredCount}}/{{totalCount}} നൽകി',
+    exclude: 'പിന്നീട് തൂക്കാം',
     skipped_one: 'മറ്റൊരു ഫോണിൽ മാറ്റിയ {{count}} ലോട്ട് ഒഴിവാക്കി.',
     skipped_other: 'മറ്റൊരു ഫോണിൽ മാറ്റിയ {{count}} ലോട്ടുകൾ ഒഴിവാക്കി.',
     warningTitle_one: '{{count}} തൂക്കം പതിവുപോലെയല്ല',

@@ -3,6 +3,7 @@ import type {Locale} from '../../types';
 export const photos: Locale['photos'] = {
   title: 'ഫോട്ടോകൾ',
   add: 'ഫോട്ടോ ചേർക്കുക',
+  addShort: 'ചേർക്കുക',
   sources: {camera: 'ഫോട്ടോ എടുക്കുക', gallery: 'ഗാലറിയിൽ നിന്ന്'},
   galleryFailed: 'ഗാലറി തുറക്കാനായില്ല. വീണ്ടും ശ്രമിക്കുക, അല്ലെങ്കിൽ ക്യാമറ ഉപയോഗിക്കുക.',
   added_one: 'ഫോട്ടോ ചേർത്തു',

@@ -12,6 +12,7 @@ export const pickup: Locale['pickup'] = {
   upi: {
     qrCode: 'UPI QR കോഡ്',
     title: 'UPI വഴി അടയ്ക്കാൻ സ്കാൻ ചെയ്യുക',
+    fillPayment: 'UPI-യിൽ കിട്ടി',
     hint: 'പണം വന്നെന്ന് ഉറപ്പാക്കുക.',
   },
   saved: '{{weight}} കൈമാറി',

@@ -22,6 +22,7 @@ export const batch: Locale['batch'] = {
     title: 'உலர் எடைகள்',
     inputLabel: '{{code}}: உலர் எடை',
     enteredCount: 'எழுதியவை {{enteredCount}}/{{totalCount}}',
+    exclude: 'பிறகு எடை போடலாம்',
     skipped_one: 'வேறு போனில் மாற்றிய {{count}} லாட் இதில் சேராது.',
     skipped_other: 'வேறு போனில் மாற்றிய {{count}} லாட்கள் இதில் சேராது.',
     warningTitle_one: '{{count}} எடை வழக்கம்போல் இல்லை',

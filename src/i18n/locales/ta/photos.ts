@@ -3,6 +3,7 @@ import type {Locale} from '../../types';
 export const photos: Locale['photos'] = {
   title: 'போட்டோக்கள்',
   add: 'போட்டோ சேர்',
+  addShort: 'சேர்',
   sources: {camera: 'போட்டோ எடு', gallery: 'கேலரியிலிருந்து'},
   galleryFailed:
     'கேலரியைத் திறக்க முடியவில்லை. மீண்டும் முயலவும், அல்லது கேமராவைப் பயன்படுத்தவும்.',

@@ -13,6 +13,7 @@ export const pickup: Locale['pickup'] = {
   upi: {
     qrCode: 'UPI QR குறியீடு',
     title: 'UPI-இல் செலுத்த ஸ்கேன் செய்யவும்',
+    fillPayment: 'UPI-இல் வந்தது',
     hint: 'பணம் வந்ததா எனப் பார்க்கவும்.',
   },
   saved: '{{weight}} ஒப்படைக்கப்பட்டது',

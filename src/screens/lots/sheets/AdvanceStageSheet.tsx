@@ -27,6 +27,7 @@ import {DRY_STAGES, NOTIFYING_STAGES} from '../../../domain/stages';
 import {useAdvanceLots} from '../../../hooks/useAdvanceLots';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {Stage} from '../../../types/entities';
+import {useUsualRatioText} from '../useUsualRatioText';
 import type {LotSheetProps} from './LotSheetProps';
 import {RatioTile} from './RatioTile';
 import {useLotSubtitle} from './useLotSubtitle';
@@ -42,6 +43,7 @@ export function AdvanceStageSheet({
   const {formatAmount} = useFormatters();
   const rateMinor = getEffectiveRate(useFacility(), customer);
   const subtitle = useLotSubtitle(lot);
+  const usualRatioText = useUsualRatioText(lot);
   const showToast = useToast();
   const {guardWeight, warningSheet} = useWeightGuard();
   const stageName = t(`common:stages.${stage}`);
@@ -118,6 +120,7 @@ export function AdvanceStageSheet({
             weightText={weightText}
             rawGrams={rawGrams}
             stage={stage}
+            caption={isWeightRequired ? usualRatioText : undefined}
           />
           {stage === 'dried' && (
             <StatTile

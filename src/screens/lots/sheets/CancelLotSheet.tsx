@@ -7,15 +7,12 @@ import {z} from 'zod';
 import {Button, FormSheet, SwitchRow, TextField} from '../../../components';
 import {Consequence, StageChange} from '../../../components/lots/Consequence';
 import {usePermissions} from '../../../context/FacilityContext';
-import {usePlatform} from '../../../context/PlatformContext';
-import {useToast} from '../../../context/ToastContext';
 import {noteField} from '../../../domain/fieldSchemas';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {useWriteMutation} from '../../../hooks/useWriteMutation';
 import {cancelLot} from '../../../services/repositories/stageEventRepository';
 import {makeStyles} from '../../../theme';
-import {generateId} from '../../../utils/generateId';
 import type {LotSheetProps} from './LotSheetProps';
+import {useEventMutation} from './useEventMutation';
 import {useLotSubtitle} from './useLotSubtitle';
 
 const cancelSchema = z.object({reason: noteField});
@@ -26,12 +23,9 @@ export function CancelLotSheet({
 }: LotSheetProps) {
   const {t} = useTranslation('lots');
   const styles = useStyles();
-  const {device} = usePlatform();
   const {isOwner} = usePermissions();
   const amount = useFormatters().formatAmount(lot.chargeMinor);
   const subtitle = useLotSubtitle(lot);
-  const showToast = useToast();
-  const [eventId] = useState(generateId);
   const [waivesCharge, setWaivesCharge] = useState(false);
   const isCharged = lot.chargeMinor > 0;
   const chargeText = t(
@@ -43,13 +37,11 @@ export function CancelLotSheet({
     resolver: zodResolver(cancelSchema),
     defaultValues: {reason: ''},
   });
-  const save = useWriteMutation(cancelLot, {
-    onSuccess() {
-      device.triggerHapticFeedback();
-      overlayProps.onClose();
-      showToast(t('cancel.saved', {code: lot.code}));
-    },
-  });
+  const {eventId, save} = useEventMutation(
+    cancelLot,
+    t('cancel.saved', {code: lot.code}),
+    overlayProps.onClose,
+  );
   const submitForm = handleSubmit(({reason}) =>
     save.mutate({eventId, lotId: lot.id, reason, waivesCharge}),
   );

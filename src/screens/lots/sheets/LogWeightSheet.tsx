@@ -1,20 +1,16 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {Button, FormSheet, NumberField} from '../../../components';
 import {Consequence} from '../../../components/lots/Consequence';
-import {usePlatform} from '../../../context/PlatformContext';
-import {useToast} from '../../../context/ToastContext';
 import {createLoggedWeightField} from '../../../domain/fieldSchemas';
 import {DRY_STAGES} from '../../../domain/stages';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {useWriteMutation} from '../../../hooks/useWriteMutation';
 import {logWeight} from '../../../services/repositories/stageEventRepository';
-import {generateId} from '../../../utils/generateId';
 import type {LotSheetProps} from './LotSheetProps';
 import {RatioTile} from './RatioTile';
+import {useEventMutation} from './useEventMutation';
 import {useLotSubtitle} from './useLotSubtitle';
 import {useWeightGuard} from './useWeightGuard';
 
@@ -24,12 +20,9 @@ export function LogWeightSheet({
 }: LotSheetProps) {
   const {rawGrams, stage} = lot;
   const {t} = useTranslation(['lots', 'common']);
-  const {device} = usePlatform();
   const {formatKilograms} = useFormatters();
   const subtitle = useLotSubtitle(lot);
-  const showToast = useToast();
   const {guardWeight, warningSheet} = useWeightGuard();
-  const [eventId] = useState(generateId);
   const isDry = DRY_STAGES.includes(stage);
 
   const {control, handleSubmit, formState} = useForm({
@@ -40,13 +33,11 @@ export function LogWeightSheet({
   });
   const weightText = useWatch({control, name: 'weightGrams'});
 
-  const save = useWriteMutation(logWeight, {
-    onSuccess() {
-      device.triggerHapticFeedback();
-      overlayProps.onClose();
-      showToast(t('weight.saved'));
-    },
-  });
+  const {eventId, save} = useEventMutation(
+    logWeight,
+    t('weight.saved'),
+    overlayProps.onClose,
+  );
   const submitForm = handleSubmit(({weightGrams}) =>
     guardWeight({rawGrams, weightGrams, stage}, () =>
       save.mutate({eventId, lotId: lot.id, weightGrams}),

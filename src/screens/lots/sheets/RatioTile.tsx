@@ -13,10 +13,16 @@ interface RatioTileProps {
   weightText: string;
   rawGrams: Grams;
   stage: Stage;
+  caption?: string;
 }
 
 /** The ratio that `weightText` gives while it is typed and, from Dried on, the yield. */
-export function RatioTile({weightText, rawGrams, stage}: RatioTileProps) {
+export function RatioTile({
+  weightText,
+  rawGrams,
+  stage,
+  caption,
+}: RatioTileProps) {
   const {t} = useTranslation('lots');
   const preview = previewWeight(weightText, {rawGrams, stage});
   const isDry = DRY_STAGES.includes(stage);
@@ -33,6 +39,7 @@ export function RatioTile({weightText, rawGrams, stage}: RatioTileProps) {
           ? undefined
           : `· ${formatYieldPercent(yieldPercent)}`
       }
+      caption={caption}
       color={preview?.warning ? 'warning' : 'accent'}
     />
   );

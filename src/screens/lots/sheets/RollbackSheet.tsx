@@ -1,19 +1,15 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {Button, FormSheet, Notice, TextField} from '../../../components';
 import {StageChange} from '../../../components/lots/Consequence';
-import {usePlatform} from '../../../context/PlatformContext';
-import {useToast} from '../../../context/ToastContext';
 import {reasonField} from '../../../domain/fieldSchemas';
 import {deriveLotState, type RollbackPlan} from '../../../domain/lotRules';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {useWriteMutation} from '../../../hooks/useWriteMutation';
 import {rollBackLot} from '../../../services/repositories/stageEventRepository';
-import {generateId} from '../../../utils/generateId';
 import type {LotSheetProps} from './LotSheetProps';
+import {useEventMutation} from './useEventMutation';
 import {useLotSubtitle} from './useLotSubtitle';
 
 const rollbackSchema = z.object({reason: reasonField});
@@ -24,11 +20,8 @@ export function RollbackSheet({
   ...overlayProps
 }: LotSheetProps & {plan: RollbackPlan}) {
   const {t} = useTranslation(['lots', 'common']);
-  const {device} = usePlatform();
   const {formatAmount} = useFormatters();
   const subtitle = useLotSubtitle(lot);
-  const showToast = useToast();
-  const [eventId] = useState(generateId);
   const stageName = t(`common:stages.${plan.stage}`);
   const remainingEvents = events.filter(
     event => !plan.undoneEventIds.includes(event.id),
@@ -40,13 +33,11 @@ export function RollbackSheet({
     resolver: zodResolver(rollbackSchema),
     defaultValues: {reason: ''},
   });
-  const save = useWriteMutation(rollBackLot, {
-    onSuccess() {
-      device.triggerHapticFeedback();
-      overlayProps.onClose();
-      showToast(t('rollback.saved', {code: lot.code, stage: stageName}));
-    },
-  });
+  const {eventId, save} = useEventMutation(
+    rollBackLot,
+    t('rollback.saved', {code: lot.code, stage: stageName}),
+    overlayProps.onClose,
+  );
   const submitForm = handleSubmit(({reason}) =>
     save.mutate({eventId, lotId: lot.id, fromStage: lot.stage, reason}),
   );

@@ -5,7 +5,7 @@ import {useToast} from '../../../context/ToastContext';
 import {useWorkspace} from '../../../context/WorkspaceContext';
 import {planRollback} from '../../../domain/lotRules';
 import {getNextStage} from '../../../domain/stages';
-import {useErrorMessage} from '../../../hooks/useErrorMessage';
+import {useErrorToast} from '../../../hooks/useErrorToast';
 import {
   findLotDetail,
   type LotDetail,
@@ -70,7 +70,7 @@ export function useLotSheets() {
   const {t} = useTranslation('lots');
   const {database} = useWorkspace();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const [request, setRequest] = useState<SheetRequest | null>(null);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -87,10 +87,10 @@ export function useLotSheets() {
           showToast(t('detail.deleted'), {isError: true});
         }
       } catch (error) {
-        showToast(getErrorMessage(error), {isError: true});
+        showErrorToast(error);
       }
     },
-    [database, showToast, getErrorMessage, t],
+    [database, showToast, showErrorToast, t],
   );
 
   const lotSheet = request && (

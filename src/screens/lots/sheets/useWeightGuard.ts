@@ -17,7 +17,7 @@ export function useWeightGuard() {
           weight: formatKilograms(weights.weightGrams),
         }),
         message: t(`errors:${warning}`),
-        cancelLabel: t('weight.change'),
+        editLabel: t('weight.change'),
       },
       save,
     );
