@@ -1,6 +1,6 @@
 import {openAccountScreen} from '../e2e/support/accountActions';
 import {test} from '../e2e/support/fixtures';
-import {captureState} from './support/captureState';
+import {captureState, captureWhenVisible} from './support/captureState';
 
 test.beforeEach(async ({device, facility}) => {
   await facility.addLot();
@@ -30,4 +30,16 @@ test('account', async ({page, device}) => {
     await page.keyboard.press('Escape');
     await page.getByRole('dialog').waitFor({state: 'detached'});
   }
+});
+
+test('a screen that throws', async ({page, device}) => {
+  await page.evaluate(() => {
+    window.preview.platform.device.getAppVersion = () => {
+      throw new Error('Simulated render failure');
+    };
+  });
+  await openAccountScreen(device);
+  await captureWhenVisible(page, 'Something went wrong', 'account/crash');
+  // React logs the simulated failure, which would otherwise fail the test.
+  device.consoleProblems.length = 0;
 });

@@ -47,6 +47,15 @@ test('staff list', async ({page, device, secondDevice, facility}) => {
   await captureText(page, 'connect to manage staff', 'staff/list-offline');
 });
 
+test('sending an invite', async ({page, device, facility}) => {
+  await device.signIn(facility.owner);
+  await device.openDrawerItem('Staff');
+  await page.getByText('Latha (you)').waitFor();
+  await page.route('**/members', () => {});
+  await submitInvite(page, 'Biju', '94000 00127');
+  await captureState(page, 'staff/invite-saving');
+});
+
 test('staff while the server fails', async ({page, device, facility}) => {
   const pendingRoutes = [];
   await page.route('**/members', route => pendingRoutes.push(route));

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {DEFAULT_PRINTER_PORT} from '../../domain/printerAddress';
+import {useIsCompactWidth} from '../../hooks/useIsCompactWidth';
 import type {Printer, WifiEndpoint} from '../../types/printers';
 import {Chip} from '../display/Chip';
 import {IconBadge} from '../display/Icon';
@@ -17,6 +18,7 @@ export function PrinterRow({
   onPress?(): void;
 }) {
   const {t} = useTranslation('printing');
+  const isCompactWidth = useIsCompactWidth();
   const {widthMm} = printer;
   return (
     <ListRow
@@ -29,7 +31,7 @@ export function PrinterRow({
             })
           : t('printers.bluetoothSummary', {widthMm})
       }
-      leading={<IconBadge name={printer.kind} />}
+      leading={!isCompactWidth && <IconBadge name={printer.kind} />}
       trailing={
         printer.isDefault && (
           <Chip label={t('printers.default')} tone="success" icon="check" />

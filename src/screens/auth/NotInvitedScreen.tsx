@@ -3,10 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components';
 import {useSessionManager} from '../../context/SessionContext';
 import {useToast} from '../../context/ToastContext';
+import {formatPhone} from '../../domain/phone';
 import {getErrorCode} from '../../services/AppError';
 import type {AuthScreenProps} from '../../types/navigation/auth';
+import {preventLineBreaks} from '../../utils/preventLineBreaks';
 import {AuthBackButton, AuthLayout} from './AuthLayout';
-import {formatUnbrokenPhone} from './formatUnbrokenPhone';
 import {isOtpError} from './isOtpError';
 
 export function NotInvitedScreen({
@@ -55,7 +56,9 @@ export function NotInvitedScreen({
       <EmptyState
         illustration="people"
         title={t('errors:not_invited')}
-        message={t('notInvited.message', {phone: formatUnbrokenPhone(phone)})}
+        message={t('notInvited.message', {
+          phone: preventLineBreaks(formatPhone(phone)),
+        })}
         action={{
           label: t('notInvited.checkAgain'),
           isBusy: isPending && !variables.isNewOwner,

@@ -5,11 +5,12 @@ import {Button, ErrorNotice, Field, Text} from '../../components';
 import {useSessionManager} from '../../context/SessionContext';
 import {useToast} from '../../context/ToastContext';
 import {otpCodeField} from '../../domain/fieldSchemas';
+import {formatPhone} from '../../domain/phone';
 import {getErrorCode} from '../../services/AppError';
 import type {AuthScreenProps} from '../../types/navigation/auth';
+import {preventLineBreaks} from '../../utils/preventLineBreaks';
 import {AuthBackButton, AuthHeading, AuthLayout} from './AuthLayout';
 import {OTP_CODE_LENGTH, OtpCodeInput} from './OtpCodeInput';
-import {formatUnbrokenPhone} from './formatUnbrokenPhone';
 import {isOtpError} from './isOtpError';
 import {useCountdown} from './useCountdown';
 
@@ -70,7 +71,9 @@ export function VerifyCodeScreen({
     <AuthLayout topBar={<AuthBackButton onPress={navigation.goBack} />}>
       <AuthHeading
         title={t('code.title')}
-        message={t('code.sentTo', {phone: formatUnbrokenPhone(phone)})}
+        message={t('code.sentTo', {
+          phone: preventLineBreaks(formatPhone(phone)),
+        })}
       />
       <Field label={t('code.field')} errorMessage={errorMessage}>
         <OtpCodeInput

@@ -1,11 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {
   CHANNEL_ICONS,
-  Chip,
-  Icon,
-  ListRow,
   Notice,
   RowGroup,
+  SettingsRow,
   SwitchRow,
 } from '../../components';
 import {useFacilityProfile} from '../../context/FacilityContext';
@@ -16,7 +14,7 @@ import type {Channel} from '../../types/entities';
 
 const CHANNELS: Channel[] = ['push', 'whatsapp', 'sms'];
 
-/** A channel for which the server has no gateway shows a chip in place of its switch. */
+/** A channel for which the server has no gateway has no switch. */
 export function ChannelGroup() {
   const {t} = useTranslation(['settings', 'common']);
   const {facility, availableChannels} = useFacilityProfile();
@@ -41,14 +39,11 @@ export function ChannelGroup() {
               onChange={isEnabled => save.mutate({channel, isEnabled})}
             />
           ) : (
-            <ListRow
+            <SettingsRow
               key={channel}
+              icon={CHANNEL_ICONS[channel]}
               title={t(`common:channels.${channel}`)}
-              subtitle={t('channels.unavailableHint')}
-              leading={<Icon name={CHANNEL_ICONS[channel]} />}
-              trailing={
-                <Chip tone="neutral" label={t('channels.unavailable')} />
-              }
+              value={t('channels.unavailable')}
             />
           ),
         )}

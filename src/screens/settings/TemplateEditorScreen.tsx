@@ -85,20 +85,11 @@ export function TemplateEditorScreen({
       title={t('template.title', {stage: t(`common:stages.${stage}`)})}
       error={save.error}
       actions={
-        <>
-          {text !== defaultTemplate && (
-            <Button
-              variant="tonal"
-              label={t('template.reset')}
-              onPress={() => replaceText(defaultTemplate)}
-            />
-          )}
-          <Button
-            label={t('template.save')}
-            isBusy={save.isPending}
-            onPress={submitForm}
-          />
-        </>
+        <Button
+          label={t('template.save')}
+          isBusy={save.isPending}
+          onPress={submitForm}
+        />
       }>
       <Card>
         <TextField
@@ -116,6 +107,14 @@ export function TemplateEditorScreen({
         stage={stage}
         template={isDefault ? defaultTemplate : text}
       />
+      {text !== defaultTemplate && (
+        <Button
+          variant="text"
+          icon="restore"
+          label={t('template.reset')}
+          onPress={() => replaceText(defaultTemplate)}
+        />
+      )}
       <RowGroup>
         <SettingsRow
           icon={CHANNEL_ICONS.whatsapp}

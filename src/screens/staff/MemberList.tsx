@@ -12,6 +12,7 @@ import {
 import {formatShortPhone} from '../../domain/phone';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import type {StaffMember} from '../../types/staff';
+import {preventLineBreaks} from '../../utils/preventLineBreaks';
 import {useMemberDescription} from './useMemberDescription';
 
 interface MemberListProps {
@@ -36,7 +37,7 @@ function MemberRow({
             color={member.role === 'owner' ? 'accent' : 'text'}>
             {t(`common:roles.${member.role}`)}
           </Span>
-          {` · ${formatShortPhone(member.phone)}\n`}
+          {` · ${preventLineBreaks(formatShortPhone(member.phone))}\n`}
           <Span color={member.status === 'pending' ? 'warning' : undefined}>
             {activityText}
           </Span>

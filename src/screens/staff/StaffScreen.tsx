@@ -7,6 +7,7 @@ import {
   FloatingButton,
   Notice,
   Screen,
+  ScreenScrollView,
   SkeletonState,
   useSheet,
 } from '../../components';
@@ -31,20 +32,23 @@ function ListPlaceholder({
   if (!error) {
     return <SkeletonState cardCount={2} />;
   }
-  if (getErrorCode(error) !== 'network_unreachable') {
-    return <ErrorState error={error} onRetry={onRetry} />;
-  }
   return (
-    <EmptyState
-      illustration="offline"
-      title={t('offlineTitle')}
-      message={t('offlineMessage')}
-      action={{
-        label: t('common:actions.retry'),
-        variant: 'tonal',
-        onPress: onRetry,
-      }}
-    />
+    <ScreenScrollView>
+      {getErrorCode(error) === 'network_unreachable' ? (
+        <EmptyState
+          illustration="offline"
+          title={t('offlineTitle')}
+          message={t('offlineMessage')}
+          action={{
+            label: t('common:actions.retry'),
+            variant: 'tonal',
+            onPress: onRetry,
+          }}
+        />
+      ) : (
+        <ErrorState error={error} onRetry={onRetry} />
+      )}
+    </ScreenScrollView>
   );
 }
 

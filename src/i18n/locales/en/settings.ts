@@ -20,7 +20,7 @@ export const settings = {
     title: 'Drying rate',
     label: 'Rate for raw weight',
     value: '{{rate}} per kg of raw weight',
-    hint: 'For lots dried from now on. Earlier charges and customers’ own rates stay as they are.',
+    hint: 'For lots dried from now on. Earlier charges and special rates stay as they are.',
   },
   currency: {
     title: 'Currency',
@@ -47,8 +47,7 @@ export const settings = {
       whatsapp: 'For customers who agreed to it',
       push: 'For customers who use Elakka',
     },
-    unavailable: 'Not set up',
-    unavailableHint: 'Ask whoever runs your server',
+    unavailable: 'Not set up. Ask whoever runs your server.',
     noneUsable: 'Customers get no messages until one of these is on.',
     footnote:
       'Each customer’s own choice comes first. If it is off, Elakka tries app alert, then WhatsApp, then SMS.',
