@@ -3,18 +3,38 @@ import {
   chooseLotOption,
   getButton,
   getLotRow,
-  getMessageLog,
   getTimeline,
+  openLot,
   swipeLeft,
   waitForSheetsToClose,
 } from '../e2e/support/lotActions';
 import {setGatewayModes} from '../support/devServer';
 import {captureState} from './support/captureState';
+import {captureText} from './support/captureText';
+import {captureReadStates, captureSaveStates} from './support/databaseStates';
 
 test('empty lot list', async ({page, device, facility}) => {
   await device.signIn(facility.owner);
   await expect(page.getByText('No lots yet')).toBeVisible();
   await captureState(page, 'lots/empty');
+});
+
+test('unreadable lot list', async ({page, device, facility}) => {
+  await device.signIn(facility.owner);
+  // The list loads only at start-up, so the database pauses as soon as the header is drawn.
+  await page.addInitScript(() => {
+    new MutationObserver((_mutations, observer) => {
+      if (document.querySelector('[aria-label="Open menu"]')) {
+        observer.disconnect();
+        window.preview.setSwitches({databaseMode: 'paused'});
+      }
+    }).observe(document, {childList: true, subtree: true});
+  });
+  await device.restartApp();
+  await getButton(page, 'Open menu').waitFor();
+  await captureState(page, 'lots/list-loading');
+  await device.setSwitches({databaseMode: 'unreadable'});
+  await captureText(page, 'This could not be loaded', 'lots/list-error');
 });
 
 test('lot list', async ({page, device, sampleLogins}) => {
@@ -52,8 +72,7 @@ test('lot detail and its sheets', async ({page, device, facility}) => {
     weightKg: '248',
     chamber: '2',
   });
-  await device.signIn(facility.owner);
-  await getLotRow(page, lot.code).click();
+  await openLot(device, facility.owner, lot);
 
   await getButton(page, 'Advance stage').click();
   await page.getByLabel('Dry weight').fill('260');
@@ -78,10 +97,29 @@ test('lot detail and its sheets', async ({page, device, facility}) => {
   await captureState(page, 'lots/edit');
 });
 
+test('unreadable lot', async ({page, device, facility}) => {
+  const lot = await facility.addLot();
+  await device.signIn(facility.owner);
+  await getLotRow(page, lot.code).waitFor();
+  await captureReadStates(device, 'lots/detail-', () =>
+    getLotRow(page, lot.code).click(),
+  );
+});
+
+test('unsaved stage change', async ({page, device, facility}) => {
+  await openLot(
+    device,
+    facility.owner,
+    await facility.addLot({stage: 'drying'}),
+  );
+  await getButton(page, 'Advance stage').click();
+  await page.getByLabel('Dry weight').fill('52');
+  await captureSaveStates(device, 'lots/advance-', 'Mark as Dried');
+});
+
 test('lot corrections', async ({page, device, facility}) => {
   const lot = await facility.addLot({stage: 'dried'});
-  await device.signIn(facility.owner);
-  await getLotRow(page, lot.code).click();
+  await openLot(device, facility.owner, lot);
 
   await getButton(page, 'Log weight').click();
   await page.getByLabel('Dry weight').fill('51.5');
@@ -111,8 +149,7 @@ test('lot deletion', async ({page, device, facility}) => {
     customerId: customer.id,
     rawKg: '4999.125',
   });
-  await device.signIn(facility.owner);
-  await getLotRow(page, lot.code).click();
+  await openLot(device, facility.owner, lot);
   await expect(getTimeline(page)).toBeVisible();
   await captureState(page, 'lots/long-values');
   await chooseLotOption(page, 'Delete');
@@ -130,7 +167,7 @@ test('undelivered message', async ({page, device, facility, serverUrl}) => {
   await facility.addLot({customerId: customer.id, stage: 'ready'});
   await device.signIn(facility.owner);
   await getLotRow(page, 'Not delivered').click();
-  await page.setViewportSize({width: 320, height: 568});
-  await getMessageLog(page).last().scrollIntoViewIfNeeded();
+  await expect(getTimeline(page)).toBeVisible();
   await captureState(page, 'lots/not-delivered');
+  await captureText(page, 'did not accept', 'lots/messages');
 });

@@ -1,4 +1,3 @@
-import type {Page} from '@playwright/test';
 import {expect, test} from '../e2e/support/fixtures';
 import {
   fillNewLot,
@@ -14,17 +13,6 @@ import {
   setPhotoRequestsFailing,
 } from '../e2e/support/photoActions';
 import {captureState} from './support/captureState';
-
-/** Scrolls to the grid now, and again at each window size. */
-function keepGridInView(page: Page): Promise<void> {
-  return getPhotoTiles(page)
-    .first()
-    .evaluate(tile => {
-      new ResizeObserver(() => tile.scrollIntoView({block: 'center'})).observe(
-        tile,
-      );
-    });
-}
 
 test('camera and draft photos', async ({page, device, facility}) => {
   await facility.addCustomer();
@@ -44,8 +32,7 @@ test('camera and draft photos', async ({page, device, facility}) => {
 
   await getButton(page, 'Use photo').click();
   await getButton(page, 'Photo 2').waitFor();
-  await keepGridInView(page);
-  await captureState(page, 'photos/drafts');
+  await captureState(page, 'photos/drafts', getPhotoTiles(page).first());
 
   await getButton(page, 'Photo 2').click();
   await captureState(page, 'photos/draft-preview');
@@ -76,8 +63,7 @@ test('grid and viewer', async ({page, device, facility}) => {
   await device.setAirplaneMode(true);
   await pickGalleryPhoto(page);
   await expect(page.getByText('Photo added')).toBeHidden();
-  await keepGridInView(page);
-  await captureState(page, 'photos/grid');
+  await captureState(page, 'photos/grid', getPhotoTiles(page).first());
 
   await getPhotoTiles(page).first().click();
   await expect(page.getByText('Photo 1 of 3')).toBeVisible();
@@ -105,8 +91,7 @@ test('photos that are not on the device', async ({page, device, facility}) => {
   await getLotRow(page, lot.code).click();
   await expect(getPhotoTiles(page)).toContainText('Offline');
   await expect(page.getByText('Photo added')).toBeHidden();
-  await keepGridInView(page);
-  await captureState(page, 'photos/grid-offline');
+  await captureState(page, 'photos/grid-offline', getPhotoTiles(page).first());
 
   await getPhotoTiles(page).click();
   await expect(page.getByText('not on your phone yet')).toBeVisible();
