@@ -47,7 +47,6 @@ export function RecordDeletedState({title}: {title: string}) {
   const navigation = useNavigation();
   return (
     <ScreenScrollView>
-      {' '}
       <EmptyState
         illustration="deleted"
         title={title}
