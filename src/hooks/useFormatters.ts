@@ -27,9 +27,12 @@ import type {
 } from '../types/entities';
 import {useToday} from './useToday';
 
+// A longer label is a name, such as "Chamber 2" or "Old dryer".
+const MAX_CHAMBER_NUMBER_LENGTH = 3;
+
 /** Returns formatters bound to the facility's currency and time zone, and to the language. */
 export function useFormatters() {
-  const {t} = useTranslation();
+  const {t} = useTranslation(['common', 'lots']);
   const {language} = useAppearance();
   const {currency, timeZone} = useFacility();
   const now = useNow();
@@ -80,6 +83,10 @@ export function useFormatters() {
       formatLocalDate: (date: LocalDate, style?: DateStyle) =>
         formatLocalDate(date, language, style),
       formatDateRange: (range: DateRange) => formatDateRange(range, language),
+      formatChamber: (chamber: string): string =>
+        chamber.length > MAX_CHAMBER_NUMBER_LENGTH
+          ? chamber
+          : t('lots:figures.chamber', {chamber}),
       /** An anonymised or purged customer has an empty `name`. */
       formatCustomerName: (name: string | null | undefined): string =>
         name || t('removedCustomer'),

@@ -69,6 +69,24 @@ test('Next lot starts an empty form at the customer picker', async ({
   await expect(page.getByLabel('Raw weight')).toHaveValue('');
 });
 
+test('a mistyped weight is corrected from the saved lot’s summary', async ({
+  page,
+  device,
+  facility,
+}) => {
+  await facility.addCustomer();
+  await device.signIn(facility.owner);
+  await fillNewLot(page, 'Ravi T.', '2500');
+  await getButton(page, 'Save lot').click();
+
+  await getButton(page, 'Edit').click();
+  await page.getByLabel('Raw weight').fill('250');
+  await getButton(page, 'Save changes').click();
+
+  await expect(page.getByText('250 kg').filter({visible: true})).toBeVisible();
+  await expect(getButton(page, 'Next lot')).toBeVisible();
+});
+
 test('a customer is created from the picker’s search text', async ({
   page,
   device,

@@ -142,3 +142,21 @@ test('pickup does not ask again for a payment that awaits approval', async () =>
 
   expect(screen.getByLabelText('Payment')).toHaveDisplayValue('400.00');
 });
+
+test('10000 typed at pickup for a debt of 1,000.00 gets a warning', async () => {
+  await openChargedLot({stage: 'ready'});
+  await pressButton('Advance stage');
+
+  await fillField('Payment', '10000');
+  await pressButton('Mark as Picked up');
+
+  expect(await screen.findByText('Save anyway')).toBeOnTheScreen();
+});
+
+test('a chamber typed with its name is shown as typed', async () => {
+  await openChargedLot({
+    stageEvents: [buildStageEvent({stage: 'drying', chamber: 'Chamber 2'})],
+  });
+
+  expect(screen.getByText(/· Chamber 2$/)).toBeOnTheScreen();
+});

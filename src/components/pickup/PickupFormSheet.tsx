@@ -11,11 +11,12 @@ import {useSelection} from '../../hooks/useSelection';
 import type {CustomerDetail} from '../../services/database/queries/customerDetail';
 import type {PaymentInput} from '../../services/repositories/ledgerRepository';
 import {makeStyles} from '../../theme';
-import type {Grams, MinorUnits} from '../../types/entities';
+import type {Grams, MinorUnits, PaymentMethod} from '../../types/entities';
 import type {PickupReference} from '../../types/printers';
 import {generateId} from '../../utils/generateId';
 import {joinDetails} from '../../utils/joinDetails';
 import {Button} from '../controls/Button';
+import {usePaymentGuard} from '../customers/usePaymentGuard';
 import {Notice} from '../display/Notice';
 import {StatRow, StatTile} from '../display/StatTile';
 import {Text} from '../display/Text';
@@ -65,8 +66,9 @@ export function PickupFormSheet({
   const {dryGrams} = sumWeights(selectedLots);
   // The customer has already handed over a held payment, and must not be asked for it again.
   const balanceMinor = customerDetail.balanceMinor - heldMinor;
+  const {guardPayment, warningSheet} = usePaymentGuard(balanceMinor);
 
-  const submitForm = form.handleSubmit(({amountMinor, method}) => {
+  function savePickup(amountMinor: MinorUnits | null, method: PaymentMethod) {
     const customerId = customer.id;
     const lotIds = selectedLots.map(lot => lot.id);
     const payment =
@@ -97,7 +99,11 @@ export function PickupFormSheet({
       },
       {onSuccess: () => onSaved(pickup)},
     );
-  });
+  }
+
+  const submitForm = form.handleSubmit(({amountMinor, method}) =>
+    guardPayment(amountMinor ?? 0, () => savePickup(amountMinor, method)),
+  );
 
   return (
     <FormSheet
@@ -167,6 +173,7 @@ export function PickupFormSheet({
         )
       )}
       <MessageConsequence customer={customer} />
+      {warningSheet}
     </FormSheet>
   );
 }

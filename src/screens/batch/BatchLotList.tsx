@@ -21,9 +21,12 @@ interface BatchLotRowProps {
 
 const BatchLotRow = memo(
   ({lot, isChecked, isLast, onToggle}: BatchLotRowProps) => {
-    const {t} = useTranslation('lots');
-    const {formatCustomerName, formatKilograms, formatRelativeTime} =
-      useFormatters();
+    const {
+      formatChamber,
+      formatCustomerName,
+      formatKilograms,
+      formatRelativeTime,
+    } = useFormatters();
     return (
       <CardSegment isFirst={false} isLast={isLast}>
         <CheckboxRow
@@ -32,7 +35,7 @@ const BatchLotRow = memo(
           subtitle={joinDetails(
             lot.code,
             lot.chamber
-              ? t('figures.chamber', {chamber: lot.chamber})
+              ? formatChamber(lot.chamber)
               : formatRelativeTime(lot.updatedAt),
           )}
           trailing={

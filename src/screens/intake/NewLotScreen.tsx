@@ -12,7 +12,7 @@ export function NewLotScreen({route}: ScreenProps<'NewLot'>) {
   if (savedLot) {
     return (
       <SavedLotSummary
-        lot={savedLot}
+        savedLot={savedLot}
         onNextLot={() => {
           setPreviousCode(savedLot.code);
           setSavedLot(null);

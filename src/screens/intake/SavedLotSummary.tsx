@@ -6,6 +6,7 @@ import {MessageConsequence} from '../../components/lots/Consequence';
 import {useCustomerDetail} from '../../hooks/useCustomerDetail';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
+import {useLotDetail} from '../../hooks/useLotDetail';
 import {usePrinting} from '../../hooks/usePrinting';
 import {makeStyles, RADII} from '../../theme';
 import type {Lot} from '../../types/entities';
@@ -13,17 +14,18 @@ import type {RootNavigation} from '../../types/navigation';
 import {joinDetails} from '../../utils/joinDetails';
 
 interface SavedLotSummaryProps {
-  lot: Lot;
+  savedLot: Lot;
   onNextLot(): void;
 }
 
-export function SavedLotSummary({lot, onNextLot}: SavedLotSummaryProps) {
-  const {t} = useTranslation(['intake', 'lots']);
+export function SavedLotSummary({savedLot, onNextLot}: SavedLotSummaryProps) {
+  const {t} = useTranslation(['intake', 'lots', 'common']);
   const styles = useStyles();
   const navigation = useNavigation<RootNavigation>();
   const isCompactHeight = useIsCompactHeight();
   const {formatKilograms} = useFormatters();
   const {printLotSlip, shareLotSlip} = usePrinting();
+  const lot = useLotDetail(savedLot.id).data?.lot ?? savedLot;
   const customer = useCustomerDetail(lot.customerId).data?.customer;
 
   return (
@@ -48,6 +50,7 @@ export function SavedLotSummary({lot, onNextLot}: SavedLotSummaryProps) {
           <Text variant="label" color="accent" align="center">
             {t('saved.instruction')}
           </Text>
+          {/* A late response of the server must not change the code that is being written. */}
           <Text
             role="heading"
             variant="display"
@@ -56,7 +59,7 @@ export function SavedLotSummary({lot, onNextLot}: SavedLotSummaryProps) {
             adjustsFontSizeToFit
             allowFontScaling={false}
             style={styles.code}>
-            {lot.code}
+            {savedLot.code}
           </Text>
         </View>
         <View style={styles.details}>
@@ -77,6 +80,12 @@ export function SavedLotSummary({lot, onNextLot}: SavedLotSummaryProps) {
             icon="sack"
             label={t('saved.viewLot')}
             onPress={() => navigation.replace('LotDetail', {lotId: lot.id})}
+          />
+          <Button
+            variant="outline"
+            icon="pencil-outline"
+            label={t('common:actions.edit')}
+            onPress={() => navigation.navigate('EditLot', {lotId: lot.id})}
           />
           <Button
             variant="outline"

@@ -8,10 +8,10 @@ import {
   Notice,
   NumberField,
   PillRow,
-  useWarningGuard,
 } from '../../components';
 import {CustomerLoader} from '../../components/customers/CustomerLoader';
 import {PaymentMethodField} from '../../components/customers/PaymentMethodField';
+import {usePaymentGuard} from '../../components/customers/usePaymentGuard';
 import {usePermissions} from '../../context/FacilityContext';
 import {encodeAmount} from '../../domain/decimal';
 import {paymentAmountField} from '../../domain/fieldSchemas';
@@ -22,16 +22,12 @@ import {
   recordPayment,
   type PaymentInput,
 } from '../../services/repositories/ledgerRepository';
-import type {MinorUnits} from '../../types/entities';
 import type {ScreenProps} from '../../types/navigation';
 import {mapOptional} from '../../utils/objects';
 import {BalancePreview} from './BalancePreview';
 import {DateAndNoteFields} from './DateAndNoteFields';
 import {paymentSchema} from './entrySchemas';
 import {useEntrySave} from './useEntrySave';
-
-/** A payment above this multiple of the debt probably has an extra digit. */
-const MAX_USUAL_DEBT_MULTIPLE = 2;
 
 function PaymentForm({detail}: {detail: CustomerDetail}) {
   const {customer, balanceMinor, heldMinor} = detail;
@@ -51,10 +47,10 @@ function PaymentForm({detail}: {detail: CustomerDetail}) {
   const {saveEntry, isPending, error, discardSheet} = useEntrySave<
     Omit<PaymentInput, 'entryId' | 'at'>
   >(recordPayment, formState.isDirty);
-  const {guardSave, warningSheet} = useWarningGuard();
   const amountText = useWatch({control, name: 'amountMinor'});
   const typedMinor = paymentAmountField.safeParse(amountText).data;
   const dueMinor = balanceMinor - heldMinor;
+  const {guardPayment, warningSheet} = usePaymentGuard(dueMinor);
 
   function fillFullAmount() {
     setValue('amountMinor', encodeAmount(dueMinor), {
@@ -63,19 +59,8 @@ function PaymentForm({detail}: {detail: CustomerDetail}) {
     });
   }
 
-  function getAmountWarning(amountMinor: MinorUnits) {
-    // Without a debt, a payment is an advance of any size.
-    if (dueMinor <= 0 || amountMinor <= dueMinor * MAX_USUAL_DEBT_MULTIPLE) {
-      return null;
-    }
-    return {
-      title: t('payment.excessTitle', {amount: formatAmount(amountMinor)}),
-      message: t('payment.excessMessage', {due: formatAmount(dueMinor)}),
-    };
-  }
-
   const savePayment = handleSubmit(({date, ...fields}) =>
-    guardSave(getAmountWarning(fields.amountMinor), () =>
+    guardPayment(fields.amountMinor, () =>
       saveEntry(
         {...fields, customerId: customer.id},
         date,

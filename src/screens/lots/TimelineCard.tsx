@@ -72,7 +72,7 @@ function StepContent({step}: {step: TimelineStep<AttributedStageEvent>}) {
   const {event, kind, isUndone, weightGrams, ratioHundredths} = step;
   const {t} = useTranslation(['lots', 'common']);
   const styles = useStyles();
-  const {formatDayAndTime, formatKilograms} = useFormatters();
+  const {formatChamber, formatDayAndTime, formatKilograms} = useFormatters();
   const stage = t(`common:stages.${event.stage}`);
   const titles = {
     transition: stage,
@@ -101,7 +101,7 @@ function StepContent({step}: {step: TimelineStep<AttributedStageEvent>}) {
           {joinDetails(
             formatDayAndTime(event.at),
             event.memberName,
-            event.chamber && t('figures.chamber', {chamber: event.chamber}),
+            event.chamber && formatChamber(event.chamber),
             isUndone && t('timeline.undone'),
           )}
         </Text>
