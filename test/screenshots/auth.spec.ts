@@ -3,7 +3,7 @@ import {
   requestCode,
   verifyPhone,
 } from '../e2e/support/accountActions';
-import {test} from '../e2e/support/fixtures';
+import {expect, test} from '../e2e/support/fixtures';
 import {createFacility, generatePhone} from '../support/TestFacility';
 import {captureState, captureWhenVisible} from './support/captureState';
 
@@ -112,4 +112,7 @@ test('full disk', async ({page, device, facility, serverUrl}) => {
   await verifyPhone(page, serverUrl, facility.owner.phone);
   await page.getByText('Elakka can’t open its records').waitFor();
   await captureState(page, 'auth/storage-failed');
+  expect(device.consoleProblems.shift()).toMatch(
+    /^Accessing the session storage failed/,
+  );
 });
