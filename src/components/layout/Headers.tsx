@@ -3,15 +3,22 @@ import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useAppearance} from '../../context/AppearanceContext';
 import {useOpenDrawer} from '../../context/DrawerContext';
 import {makeStyles, SIZES, useColors, type ColorName} from '../../theme';
+import type {Language} from '../../types/entities';
 import {IconButton, type IconButtonProps} from '../controls/IconButton';
 import {Text} from '../display/Text';
 import {useAndroidBackButton} from './useAndroidBackButton';
 
 const MAX_HEADER_FONT_SCALE = 1.3;
 // A longer title, such as an estate's name or a translation, gets smaller type.
-const MAX_LARGE_TITLE_LENGTH = 18;
+// Malayalam and Tamil characters are wider than Latin ones.
+const MAX_LARGE_TITLE_LENGTHS: Record<Language, number> = {
+  en: 18,
+  ml: 9,
+  ta: 9,
+};
 
 type HeaderColors = Record<
   'background' | 'title' | 'subtitle' | 'icon',
@@ -53,7 +60,8 @@ function HeaderBar({
 }: HeaderBarProps) {
   const styles = useStyles();
   const backgroundColor = useColors()[headerColors.background];
-  const isTitleLong = title.length > MAX_LARGE_TITLE_LENGTH;
+  const {language} = useAppearance();
+  const isTitleLong = title.length > MAX_LARGE_TITLE_LENGTHS[language];
   const {top} = useSafeAreaInsets();
   return (
     <View style={{backgroundColor, paddingTop: top}}>

@@ -1,8 +1,13 @@
+import {Fragment} from 'react';
 import {useModalQueue} from '../../context/ModalQueueContext';
+import {makeStyles} from '../../theme';
 import {Icon, type IconName} from '../display/Icon';
+import {Text} from '../display/Text';
 import {ListRow} from '../lists/ListRow';
 import {BottomSheet} from './BottomSheet';
 import type {OverlayProps} from './SlidingModal';
+
+const ICON_SIZE = 24;
 
 export interface SheetOption {
   label: string;
@@ -22,23 +27,34 @@ interface OptionsSheetProps extends OverlayProps {
 }
 
 export function OptionsSheet({options, ...sheetProps}: OptionsSheetProps) {
+  const styles = useStyles();
   const queue = useModalQueue();
 
   function renderOption(option: SheetOption) {
     const color = option.isDestructive ? 'error' : undefined;
     return (
-      <ListRow
-        key={option.label}
-        title={option.label}
-        titleColor={color}
-        subtitle={option.description}
-        leading={<Icon name={option.icon} color={color} />}
-        disabled={option.isDisabled}
-        onPress={() => {
-          sheetProps.onClose();
-          queue.runAfterDismissal(option.onPress);
-        }}
-      />
+      <Fragment key={option.label}>
+        <ListRow
+          title={option.label}
+          titleColor={color}
+          subtitle={!option.isDisabled && option.description}
+          leading={<Icon name={option.icon} size={ICON_SIZE} color={color} />}
+          disabled={option.isDisabled}
+          onPress={() => {
+            sheetProps.onClose();
+            queue.runAfterDismissal(option.onPress);
+          }}
+        />
+        {/* A disabled row is dimmed, and the reason must stay readable. */}
+        {option.isDisabled && option.description ? (
+          <Text
+            variant="caption"
+            color="secondaryText"
+            style={styles.disabledReason}>
+            {option.description}
+          </Text>
+        ) : null}
+      </Fragment>
     );
   }
 
@@ -48,3 +64,12 @@ export function OptionsSheet({options, ...sheetProps}: OptionsSheetProps) {
     </BottomSheet>
   );
 }
+
+const useStyles = makeStyles(({spacing}) => ({
+  disabledReason: {
+    marginTop: -spacing.md,
+    marginBottom: spacing.md,
+    marginLeft: spacing.lg + ICON_SIZE + spacing.md,
+    marginRight: spacing.lg,
+  },
+}));
