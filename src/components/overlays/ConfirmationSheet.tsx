@@ -1,6 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 import {makeStyles, type Tone} from '../../theme';
 import {Button} from '../controls/Button';
 import {IconBadge, type IconName} from '../display/Icon';
@@ -39,6 +40,8 @@ export function ConfirmationSheet({
 }: ConfirmationSheetProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  // On a short screen the badge would push `children` out of view.
+  const isBadgeHidden = useIsCompactHeight() && Boolean(children);
   return (
     <BottomSheet
       isTitleHidden
@@ -61,9 +64,11 @@ export function ConfirmationSheet({
       }
       {...sheetProps}>
       <View style={styles.summary}>
-        <View style={styles.badge}>
-          <IconBadge name={icon} tone={tone} size={64} />
-        </View>
+        {!isBadgeHidden && (
+          <View style={styles.badge}>
+            <IconBadge name={icon} tone={tone} size={64} />
+          </View>
+        )}
         <Text role="heading" variant="title" align="center">
           {sheetProps.title}
         </Text>
