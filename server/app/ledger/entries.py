@@ -2,7 +2,7 @@
 
 from app.core.errors import ErrorCode
 from app.customers.service import resolve_customer
-from app.models.enums import LedgerEntryKind
+from app.models.enums import LedgerEntryKind, PaymentMethod
 from app.models.ledger import HeldPayment, LedgerEntry
 from app.sync.batch import PushBatch
 from app.sync.item_errors import ItemBlockedError, ItemRejectedError
@@ -12,7 +12,7 @@ from app.sync.schemas import LedgerEntryItem
 
 def is_valid_entry(payload: LedgerEntryPayload) -> bool:
     if payload.kind == LedgerEntryKind.PAYMENT and payload.reversed_entry_id is None:
-        return payload.amount < 0 and payload.method is not None and not payload.is_opening_balance
+        return payload.amount < 0 and not payload.is_opening_balance
     if payload.is_held:
         return False
     if payload.reversed_entry_id is not None:
@@ -57,6 +57,8 @@ def apply_ledger_entry_item(batch: PushBatch, item: LedgerEntryItem) -> None:
         # Reports group by these fields, and a void must cancel out within its group.
         entry.method = voided_entry.method
         entry.is_opening_balance = voided_entry.is_opening_balance
+    elif payload.kind == LedgerEntryKind.PAYMENT:
+        entry.method = payload.method or PaymentMethod.OTHER
     if resolve_customer(batch, payload.customer_id).anonymised:
         entry.note = None
 

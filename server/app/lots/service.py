@@ -9,16 +9,14 @@ from app.customers.service import resolve_customer
 from app.ledger.charges import reconcile_lot_charge
 from app.lots.codes import assign_next_code, reserve_code
 from app.lots.rules import derive_lot_state
-from app.models.enums import SyncTable
 from app.models.lot import Lot, StageEvent
 from app.models.photo import Photo
-from app.models.sync import Tombstone
 from app.sync.batch import PushBatch
-from app.sync.deletion import mark_deleted, merge_deletion, undelete_row
+from app.sync.deletion import merge_deletion, undelete_row
 from app.sync.item_errors import ItemRejectedError
 from app.sync.merge import get_carried_fields, select_winning_fields, write_fields
 from app.sync.payloads import LotPayload
-from app.sync.schemas import LotItem, PhotoItem
+from app.sync.schemas import LotItem
 from app.sync.tombstones import create_tombstone
 
 # A lot's codes are set at its creation and are not merged like its other fields.
@@ -129,22 +127,3 @@ def refresh_lot(batch: PushBatch, lot: Lot, changed_at: datetime) -> None:
     lot.charge = state.charge
     lot.updated_at = max(lot.updated_at, changed_at)
     batch.counter.stamp_row(lot)
-
-
-def apply_photo_item(batch: PushBatch, item: PhotoItem) -> None:
-    """Delete a lot's photo, the only change that a push can make to one."""
-    photo = batch.rows.photos.find_target(item.row_id)
-    if photo is not None:
-        mark_deleted(batch.counter, photo)
-        return
-    # The photo was deleted before its upload finished. The tombstone refuses a late upload.
-    batch.insert_row(
-        Tombstone(
-            facility_id=batch.facility.id,
-            table=SyncTable.PHOTOS,
-            row_id=item.row_id,
-            customer_id=None,
-            is_purged=True,
-        )
-    )
-    batch.rows.purged_ids.add(item.row_id)

@@ -14,7 +14,7 @@ from sqlalchemy.exc import SQLAlchemyError
 from sqlmodel import col, select
 
 from app.accounts.dependencies import AuthenticationError, authenticate_token
-from app.core.clock import get_current_time
+from app.accounts.sessions import match_valid_session
 from app.core.database import open_session
 from app.core.dependencies import AppContext, ContextDep
 from app.core.schemas import ApiModel
@@ -48,8 +48,7 @@ def read_change_sequences(engine: Engine, auth_session_ids: Collection[str]) -> 
         .join(FacilityCounter, col(FacilityCounter.facility_id) == Member.facility_id)
         .where(
             col(AuthSession.id).in_(auth_session_ids),
-            col(AuthSession.revoked_at).is_(None),
-            AuthSession.expires_at > get_current_time(),
+            match_valid_session(),
             Member.active,
         )
     )

@@ -11,11 +11,12 @@ from app.gateways.protocols import Gateways
 from app.ledger.entries import apply_ledger_entry_item
 from app.ledger.held_payments import apply_held_payment_item
 from app.lots.messages import apply_resend_item
-from app.lots.service import apply_lot_item, apply_photo_item
+from app.lots.service import apply_lot_item
 from app.lots.stage_events import apply_stage_event_item
 from app.models.enums import SyncTable
 from app.models.facility import Member
 from app.models.sync import AppliedItem
+from app.photos.deletion import apply_photo_item
 from app.sync.batch import PushBatch
 from app.sync.cursor import parse_cursor
 from app.sync.facility_edits import apply_facility_item

@@ -32,7 +32,6 @@ def test_payment_and_adjustment_reduce_the_balance(owner_device, customer_id, dr
         (build_payment, {"amount": "0"}),
         (build_payment, {"amount": "-0.001"}),
         (build_payment, {"amount": "NaN"}),
-        (build_payment, {"method": None}),
         (build_payment, {"isOpeningBalance": True}),
         (build_adjustment, {"amount": "0"}),
         (build_adjustment, {"reason": " "}),
@@ -42,6 +41,12 @@ def test_invalid_entry_is_rejected(owner_device, customer_id, build_entry, field
     entry = build_entry(customer_id, **fields)
 
     assert owner_device.push_item(entry) == ("rejected", "invalid_payload")
+
+
+def test_payment_without_a_method_is_stored_as_other(owner_device, customer_id):
+    owner_device.apply_items(build_payment(customer_id, method=None))
+
+    assert owner_device.pull_values("ledgerEntries", "method") == ["other"]
 
 
 def test_opening_balance_needs_no_reason(owner_device, customer_id):
