@@ -55,6 +55,14 @@ test('camera problems', async ({page, device, facility}) => {
   await captureState(page, 'photos/camera-denied');
 });
 
+test('photo being saved', async ({page, device, facility}) => {
+  await openLot(device, facility.owner, await facility.addLot());
+  await getButton(page, 'Add photo').click();
+  await device.setSwitches({databaseMode: 'paused'});
+  await getButton(page, 'Choose from gallery').click();
+  await captureState(page, 'photos/saving', page.locator('[aria-busy=true]'));
+});
+
 test('grid and viewer', async ({page, device, facility}) => {
   await openLot(device, facility.owner, await facility.addLot());
   await pickGalleryPhoto(page);

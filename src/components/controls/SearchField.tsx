@@ -10,7 +10,6 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText(text: string): void;
-  autoFocus?: boolean;
 }
 
 export function SearchField({label, ...inputProps}: SearchFieldProps) {

@@ -1,5 +1,5 @@
 import {Divider} from '@rneui/themed';
-import type {PropsWithChildren, ReactNode} from 'react';
+import type {PropsWithChildren} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {makeStyles, RADII, SHADOWS} from '../../theme';
 import {TouchTarget, type TouchTargetProps} from '../controls/TouchTarget';
@@ -7,30 +7,22 @@ import {Text} from './Text';
 
 interface CardProps extends PropsWithChildren {
   title?: string;
-  /** Shown at the end of the title's line. */
-  titleAccessory?: ReactNode;
   /** Removes the padding and the gap, for rows that span the card. */
   isFlush?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({
-  title,
-  titleAccessory,
-  isFlush = false,
-  style,
-  children,
-}: CardProps) {
+export function Card({title, isFlush = false, style, children}: CardProps) {
   const styles = useStyles();
   return (
     <View style={[styles.card, isFlush ? styles.flush : styles.padded, style]}>
       {title !== undefined && (
-        <View style={[styles.titleRow, isFlush && styles.flushTitleRow]}>
-          <Text variant="heading" role="heading" style={styles.title}>
-            {title}
-          </Text>
-          {titleAccessory}
-        </View>
+        <Text
+          variant="heading"
+          role="heading"
+          style={isFlush && styles.flushTitle}>
+          {title}
+        </Text>
       )}
       {children}
     </View>
@@ -83,13 +75,11 @@ const useStyles = makeStyles(({colors, spacing}) => ({
   },
   padded: {paddingHorizontal: spacing.lg, paddingVertical: 14, gap: spacing.md},
   flush: {overflow: 'hidden'},
-  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  flushTitleRow: {
+  flushTitle: {
     paddingHorizontal: spacing.lg,
     paddingTop: 14,
     paddingBottom: spacing.xs,
   },
-  title: {flex: 1},
   divider: {marginHorizontal: spacing.lg},
   segment: {backgroundColor: colors.card, overflow: 'hidden'},
   firstSegment: {

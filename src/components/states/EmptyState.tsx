@@ -25,12 +25,17 @@ export function EmptyState({
 }: EmptyStateProps) {
   const styles = useStyles();
   const isCompactHeight = useIsCompactHeight();
+  // On a small screen, the search field and the filters above leave no space for a picture.
+  const hasIllustration = !(isCompactHeight && illustration === 'search');
   return (
-    <View style={styles.container}>
-      <Illustration
-        name={illustration}
-        size={isCompact || isCompactHeight ? 96 : 144}
-      />
+    <View
+      style={[styles.container, isCompactHeight && styles.compactContainer]}>
+      {hasIllustration && (
+        <Illustration
+          name={illustration}
+          size={isCompact || isCompactHeight ? 96 : 144}
+        />
+      )}
       <View style={styles.texts}>
         <Text variant="rowTitle" align="center">
           {title}
@@ -56,6 +61,7 @@ const useStyles = makeStyles(({spacing}) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
+  compactContainer: {gap: spacing.sm, paddingVertical: spacing.sm},
   texts: {gap: spacing.xs, width: '100%', maxWidth: 248, marginTop: spacing.sm},
   action: {minWidth: 180},
 }));

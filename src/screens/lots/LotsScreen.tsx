@@ -55,7 +55,7 @@ export function LotsScreen({navigation, route}: ScreenProps<'Lots'>) {
     if (stage) {
       return (
         <EmptyState
-          illustration={trimmedText ? 'search' : 'lots'}
+          illustration="search"
           title={t(trimmedText ? 'list.emptyStageSearch' : 'list.emptyStage', {
             stage: t(`common:stages.${stage}`),
             searchText: trimmedText,

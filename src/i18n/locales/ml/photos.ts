@@ -27,7 +27,7 @@ export const photos: Locale['photos'] = {
   },
   download: {
     offline: {
-      label: 'ഓഫ്‌ലൈൻ',
+      label: 'നെറ്റ് ഇല്ല',
       title: 'ഈ ഫോട്ടോ ഫോണിൽ എത്തിയിട്ടില്ല',
       message: 'ഇന്റർനെറ്റ് വരുമ്പോൾ കാണാം.',
     },

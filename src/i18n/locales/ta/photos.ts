@@ -28,7 +28,7 @@ export const photos: Locale['photos'] = {
   },
   download: {
     offline: {
-      label: 'ஆஃப்லைன்',
+      label: 'நெட் இல்லை',
       title: 'இந்த போட்டோ இன்னும் போனுக்கு வரவில்லை',
       message: 'இன்டர்நெட் வந்ததும் தெரியும்.',
     },
