@@ -1,6 +1,7 @@
 import {expectAccessibleControls} from './support/accessibility';
 import {expect, test} from './support/fixtures';
-import {fillNewLot, getButton, getLotRow, openLot} from './support/lotActions';
+import {fillNewLot, getLotRow, openLot} from './support/lotActions';
+import {getButton} from './support/pageActions';
 
 test('the drawer screens have accessible controls', async ({
   page,

@@ -1,11 +1,6 @@
 import {expect, test} from './support/fixtures';
-import {
-  getButton,
-  getLotRow,
-  getTimeline,
-  listServerAmounts,
-  startTapCounter,
-} from './support/lotActions';
+import {getLotRow, getTimeline, listServerAmounts} from './support/lotActions';
+import {getButton, startTapCounter} from './support/pageActions';
 
 test('moving 20 lots to Drying takes at most 24 taps', async ({
   page,

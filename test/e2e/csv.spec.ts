@@ -1,6 +1,6 @@
 import {expect, test} from './support/fixtures';
-import {getButton, getFigure} from './support/lotActions';
 import {chooseCsvFile, openImportScreen} from './support/ownerActions';
+import {getButton, getFigure} from './support/pageActions';
 
 const EXCEL_CSV =
   '\uFEFFDues 2026;;\r\n;;\r\nBALANCE;NAME;Mobile\r\n₹1,25,000.5;സാജു മാത്യു;\r\n-500;Mercy Joseph;\r\n';

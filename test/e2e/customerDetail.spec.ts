@@ -1,21 +1,20 @@
 import {
   addDebtor,
-  chooseCustomerOption,
   getBalance,
   getCustomerRows,
-  getField,
   getLedgerRows,
   listServerCustomers,
   openCustomer,
   openCustomers,
 } from './support/customerActions';
 import {expect, test} from './support/fixtures';
+import {advanceLot, getLotRow} from './support/lotActions';
 import {
-  advanceLot,
+  chooseOption,
   getButton,
-  getLotRow,
+  getField,
   waitForSheetsToClose,
-} from './support/lotActions';
+} from './support/pageActions';
 
 test('an edit keeps a field that another device changed meanwhile', async ({
   page,
@@ -24,7 +23,7 @@ test('an edit keeps a field that another device changed meanwhile', async ({
 }) => {
   const customer = await facility.addCustomer();
   await openCustomer(device, facility.owner);
-  await chooseCustomerOption(page, 'Edit');
+  await chooseOption(page, 'Edit');
   await getField(page, 'Name').fill('Ravi Thomas');
   await facility.upsertRow('customers', {notes: 'Pays by UPI'}, customer.id);
   await device.runSync();
@@ -45,7 +44,7 @@ test('a lot is charged at the customer’s special rate', async ({
 }) => {
   const lot = await facility.addLot({stage: 'drying'});
   await openCustomer(device, facility.owner);
-  await chooseCustomerOption(page, 'Edit');
+  await chooseOption(page, 'Edit');
   await getField(page, 'Special rate').fill('3.5');
   await getButton(page, 'Save changes').click();
 
@@ -66,7 +65,7 @@ test('staff edit a customer who has a special rate', async ({
   await facility.addCustomer({ratePerKg: '3.50'});
   await openCustomer(device, await facility.addStaff());
 
-  await chooseCustomerOption(page, 'Edit');
+  await chooseOption(page, 'Edit');
   await getField(page, 'Notes').fill('Comes on Fridays');
   await expect(getField(page, 'Special rate')).toBeHidden();
   await getButton(page, 'Save changes').click();
@@ -170,7 +169,7 @@ test('the owner deletes a customer without history', async ({
   await facility.addCustomer();
   await openCustomer(device, facility.owner);
 
-  await chooseCustomerOption(page, 'Delete');
+  await chooseOption(page, 'Delete');
   await getButton(page, 'Delete customer').click();
 
   await expect(page.getByText('Add your first customer.')).toBeVisible();
@@ -213,7 +212,7 @@ test('anonymising erases the personal details and keeps the balance', async ({
   await addDebtor(facility, {notes: 'Pays by UPI'});
   await openCustomer(device, facility.owner);
 
-  await chooseCustomerOption(page, 'Erase personal details');
+  await chooseOption(page, 'Erase personal details');
   await expect(page.getByText('still owes ₹1,000.00')).toBeVisible();
   await getButton(page, 'Erase details').click();
 

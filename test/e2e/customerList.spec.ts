@@ -1,7 +1,6 @@
 import {
   addDebtor,
   getCustomerRows,
-  getField,
   getPastDate,
   listServerCustomers,
   openCustomers,
@@ -9,10 +8,11 @@ import {
 import {expect, test} from './support/fixtures';
 import {
   getButton,
+  getField,
   getFigure,
   swipeLeft,
   waitForSheetsToClose,
-} from './support/lotActions';
+} from './support/pageActions';
 
 test('the first customer is added from the empty list', async ({
   page,

@@ -3,14 +3,12 @@ import {WIFI_PRINTER} from '../support/printers';
 import {expect, test} from './support/fixtures';
 import {
   fillNewLot,
-  getButton,
-  getFigure,
   getLotRow,
   getMessageLog,
   getTimeline,
-  startTapCounter,
   takeInLot,
 } from './support/lotActions';
+import {getButton, getFigure, startTapCounter} from './support/pageActions';
 import {savePrinters, waitForPrintedLines} from './support/printing';
 
 test('acceptance 2: a new lot is Received as L-0001 with a queued message', async ({

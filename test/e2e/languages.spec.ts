@@ -3,12 +3,8 @@ import {listGatewayMessages} from '../support/devServer';
 import {openAccountScreen} from './support/accountActions';
 import {addDebtor, openCustomer} from './support/customerActions';
 import {expect, test} from './support/fixtures';
-import {
-  advanceLot,
-  getButton,
-  openLot,
-  waitForSheetsToClose,
-} from './support/lotActions';
+import {advanceLot, openLot} from './support/lotActions';
+import {getButton, waitForSheetsToClose} from './support/pageActions';
 
 const LANGUAGE_CASES = [
   {

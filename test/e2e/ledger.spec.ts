@@ -3,7 +3,6 @@ import {addDays, DEFAULT_TIME_ZONE, getLocalDate} from '../../src/domain/dates';
 import {
   addDebtor,
   getBalance,
-  getField,
   getLedgerRows,
   openCustomer,
   openCustomers,
@@ -11,7 +10,8 @@ import {
   takeHeldPayment,
 } from './support/customerActions';
 import {expect, test} from './support/fixtures';
-import {getButton, getFigure, listServerAmounts} from './support/lotActions';
+import {listServerAmounts} from './support/lotActions';
+import {getButton, getField, getFigure} from './support/pageActions';
 
 test('acceptance 5: a payment of 600 and an adjustment of −50 leave 350.00 of 1,000.00', async ({
   page,

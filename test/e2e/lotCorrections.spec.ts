@@ -1,12 +1,6 @@
 import {expect, test} from './support/fixtures';
-import {
-  chooseLotOption,
-  getButton,
-  getFigure,
-  getTimeline,
-  listServerAmounts,
-  openLot,
-} from './support/lotActions';
+import {getTimeline, listServerAmounts, openLot} from './support/lotActions';
+import {chooseOption, getButton, getFigure} from './support/pageActions';
 
 test('a corrected raw weight reverses and replaces the charge', async ({
   page,
@@ -19,7 +13,7 @@ test('a corrected raw weight reverses and replaces the charge', async ({
     await facility.addLot({stage: 'dried'}),
   );
 
-  await chooseLotOption(page, 'Edit');
+  await chooseOption(page, 'Edit');
   await page.getByLabel('Raw weight').fill('205');
   await expect(page.getByText('₹820.00 charged instead')).toBeVisible();
   await getButton(page, 'Save changes').click();
@@ -41,7 +35,7 @@ test('Edit moves a lot to another customer', async ({
     await facility.addLot({stage: 'dried'}),
   );
 
-  await chooseLotOption(page, 'Edit');
+  await chooseOption(page, 'Edit');
   await getButton(page, 'Customer: Ravi T.').click();
   await page.getByRole('button', {name: 'Mercy Joseph'}).click();
   await expect(
@@ -61,7 +55,7 @@ test('a note edit keeps a weight that another device corrected meanwhile', async
 }) => {
   const lot = await facility.addLot();
   await openLot(device, facility.owner, lot);
-  await chooseLotOption(page, 'Edit');
+  await chooseOption(page, 'Edit');
   await page.getByLabel('Grade note').fill('Bold');
   await facility.upsertRow('lots', {rawKg: '205'}, lot.id);
   await device.runSync();
@@ -79,7 +73,7 @@ test('an untouched field of Edit follows another device’s correction', async (
 }) => {
   const lot = await facility.addLot({stage: 'dried'});
   await openLot(device, facility.owner, lot);
-  await chooseLotOption(page, 'Edit');
+  await chooseOption(page, 'Edit');
   await page.getByLabel('Grade note').fill('Bold');
 
   await facility.upsertRow('lots', {rawKg: '205'}, lot.id);
@@ -95,7 +89,7 @@ test('Edit still asks before discarding after another device’s correction', as
 }) => {
   const lot = await facility.addLot();
   await openLot(device, facility.owner, lot);
-  await chooseLotOption(page, 'Edit');
+  await chooseOption(page, 'Edit');
   await page.getByLabel('Grade note').fill('Bold');
   await facility.upsertRow('lots', {rawKg: '205'}, lot.id);
   await expect(page.getByLabel('Raw weight')).toHaveValue('205');
@@ -116,7 +110,7 @@ test('a step back shows its reason on the timeline', async ({
     await facility.addLot({stage: 'dried'}),
   );
 
-  await chooseLotOption(page, 'Step back one stage');
+  await chooseOption(page, 'Step back one stage');
   await page.getByLabel('Reason').fill('Still damp');
   await getButton(page, 'Move back to Drying').click();
 
@@ -136,7 +130,7 @@ test('the owner waives the charge of a cancelled lot', async ({
     await facility.addLot({stage: 'dried'}),
   );
 
-  await chooseLotOption(page, 'Cancel lot');
+  await chooseOption(page, 'Cancel lot');
   await page.getByRole('switch', {name: 'Waive the charge'}).click();
   await getButton(page, 'Cancel lot').click();
 
@@ -149,7 +143,7 @@ test('the owner waives the charge of a cancelled lot', async ({
 test('the owner deletes an uncharged lot', async ({page, device, facility}) => {
   await openLot(device, facility.owner, await facility.addLot());
 
-  await chooseLotOption(page, 'Delete');
+  await chooseOption(page, 'Delete');
   await getButton(page, 'Delete lot').click();
 
   await expect(page.getByText('No lots yet')).toBeVisible();

@@ -2,11 +2,11 @@ import {listGatewayMessages, setGatewayModes} from '../support/devServer';
 import {expect, test} from './support/fixtures';
 import {
   advanceLot,
-  getButton,
   getLotRow,
   getMessageLog,
   openLot,
 } from './support/lotActions';
+import {getButton} from './support/pageActions';
 
 let phone: string;
 

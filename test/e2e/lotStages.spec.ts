@@ -1,15 +1,13 @@
 import {expect, test} from './support/fixtures';
 import {
   advanceLot,
-  getButton,
-  getFigure,
   getLotRow,
   getTimeline,
   listServerAmounts,
   openLot,
   submitAdvance,
-  swipeLeft,
 } from './support/lotActions';
+import {getButton, getFigure, swipeLeft} from './support/pageActions';
 
 test('acceptance 3: 52 kg dried from 250 kg gives 4.81 and a charge of 1,000.00', async ({
   page,

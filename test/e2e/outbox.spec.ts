@@ -1,6 +1,7 @@
 import {expect, test} from './support/fixtures';
-import {getButton, getLotRow} from './support/lotActions';
+import {getLotRow} from './support/lotActions';
 import {createFailedItem} from './support/outboxActions';
+import {getButton} from './support/pageActions';
 
 test('a rejected change is listed with its reason', async ({
   page,

@@ -1,11 +1,6 @@
 import {expect, test} from './support/fixtures';
-import {
-  fillNewLot,
-  getButton,
-  getLotRow,
-  openLot,
-  takeInLot,
-} from './support/lotActions';
+import {fillNewLot, getLotRow, openLot, takeInLot} from './support/lotActions';
+import {getButton} from './support/pageActions';
 import {
   addFailingPhoto,
   getPhotoTiles,

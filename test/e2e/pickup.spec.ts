@@ -4,12 +4,11 @@ import {WIFI_PRINTER} from '../support/printers';
 import {expect, test} from './support/fixtures';
 import {
   advanceLot,
-  getButton,
-  getFigure,
   getLotRow,
   listServerAmounts,
   openLot,
 } from './support/lotActions';
+import {getButton, getFigure} from './support/pageActions';
 import {savePrinters, waitForPrintedLines} from './support/printing';
 
 async function scanQrCode(page) {

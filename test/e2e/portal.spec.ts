@@ -1,11 +1,7 @@
 import {addDebtor, getLedgerRows, getPastDate} from './support/customerActions';
 import {expect, test} from './support/fixtures';
-import {
-  getButton,
-  getFigure,
-  getLotRow,
-  getTimeline,
-} from './support/lotActions';
+import {getLotRow, getTimeline} from './support/lotActions';
+import {getButton, getFigure} from './support/pageActions';
 
 test('acceptance 11: My Lots lists only the customer’s own lots', async ({
   page,

@@ -1,6 +1,6 @@
 import {BLUETOOTH_PRINTER, WIFI_PRINTER} from '../support/printers';
 import {expect, test} from './support/fixtures';
-import {getButton} from './support/lotActions';
+import {getButton} from './support/pageActions';
 import {savePrinters, waitForPrintedLines} from './support/printing';
 
 const NOT_REACHABLE = 'Printer not reachable – retry or choose another.';

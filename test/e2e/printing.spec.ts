@@ -1,6 +1,7 @@
 import {WIFI_PRINTER} from '../support/printers';
 import {expect, test} from './support/fixtures';
-import {chooseLotOption, getLotRow} from './support/lotActions';
+import {getLotRow} from './support/lotActions';
+import {chooseOption} from './support/pageActions';
 import {
   openStatementSheet,
   savePrinters,
@@ -27,7 +28,7 @@ test('acceptance 8: Reprint slip prints the current weights', async ({
   });
   await device.runSync();
 
-  await chooseLotOption(page, 'Reprint slip');
+  await chooseOption(page, 'Reprint slip');
 
   expect(await waitForPrintedLines(device)).toEqual(
     expect.arrayContaining([
@@ -68,7 +69,7 @@ test('prints the requested slip once the first printer is added', async ({
   const lot = await facility.addLot();
   await device.signIn(facility.owner);
   await getLotRow(page, lot.code).click();
-  await chooseLotOption(page, 'Reprint slip');
+  await chooseOption(page, 'Reprint slip');
 
   await page.getByRole('button', {name: 'Add printer'}).click();
   await page.getByLabel('IP address').fill(WIFI_PRINTER.address);

@@ -1,6 +1,6 @@
 import type {TestFacility} from '../support/TestFacility';
 import {expect, test} from './support/fixtures';
-import {getButton} from './support/lotActions';
+import {getButton} from './support/pageActions';
 
 let customerId: string;
 

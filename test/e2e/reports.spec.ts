@@ -1,6 +1,6 @@
 import {expect, test} from './support/fixtures';
-import {getButton, getFigure} from './support/lotActions';
 import {selectPastMonths} from './support/ownerActions';
+import {getButton, getFigure} from './support/pageActions';
 
 const DAY_MS = 86_400_000;
 

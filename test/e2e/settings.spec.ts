@@ -1,7 +1,7 @@
 import {listGatewayMessages} from '../support/devServer';
 import {expect, test} from './support/fixtures';
-import {getButton, waitForSheetsToClose} from './support/lotActions';
 import {submitSetting} from './support/ownerActions';
+import {getButton, waitForSheetsToClose} from './support/pageActions';
 
 async function openSettings(device, facility) {
   await device.signIn(facility.owner);

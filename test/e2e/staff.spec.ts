@@ -1,8 +1,8 @@
 import {generatePhone} from '../support/TestFacility';
 import {verifyPhone} from './support/accountActions';
 import {expect, test} from './support/fixtures';
-import {getButton} from './support/lotActions';
 import {chooseMemberOption, submitInvite} from './support/ownerActions';
+import {getButton} from './support/pageActions';
 
 async function openStaff(device, facility) {
   await device.signIn(facility.owner);

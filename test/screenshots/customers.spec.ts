@@ -1,18 +1,18 @@
 import {
   addDebtor,
-  chooseCustomerOption,
-  closeSheet,
   getCustomerRows,
-  getField,
   openCustomer,
   openCustomers,
 } from '../e2e/support/customerActions';
 import {test} from '../e2e/support/fixtures';
 import {
+  chooseOption,
+  closeSheet,
   getButton,
+  getField,
   swipeLeft,
   waitForSheetsToClose,
-} from '../e2e/support/lotActions';
+} from '../e2e/support/pageActions';
 import {addRegularCustomer} from './support/addRegularCustomer';
 import {captureState, captureWhenVisible} from './support/captureState';
 import {captureText} from './support/captureText';
@@ -51,7 +51,7 @@ test('customer without history', async ({page, device, facility}) => {
   const customer = await facility.addCustomer({phone: null});
   await openCustomer(device, facility.owner);
   await captureWhenVisible(page, 'No charges', 'customers/detail-empty');
-  await chooseCustomerOption(page, 'Delete');
+  await chooseOption(page, 'Delete');
   await captureWhenVisible(page, 'Delete customer', 'customers/delete');
   await facility.deleteRow('customers', customer.id);
   await device.runSync();
@@ -117,7 +117,7 @@ test('staff edit a customer', async ({page, device, facility}) => {
   await addDebtor(facility);
   await openCustomer(device, await facility.addStaff());
   await captureWhenVisible(page, 'Drying · L-0001', 'customers/detail-staff');
-  await chooseCustomerOption(page, 'Edit');
+  await chooseOption(page, 'Edit');
   await getField(page, 'Notes').fill('Call before pickup.');
   await getButton(page, 'Send messages by: SMS').click();
   await captureWhenVisible(page, 'No messages', 'customers/form-channel');

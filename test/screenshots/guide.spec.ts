@@ -1,6 +1,7 @@
-import {getCustomerRows, getField} from '../e2e/support/customerActions';
+import {getCustomerRows} from '../e2e/support/customerActions';
 import {test} from '../e2e/support/fixtures';
-import {getButton, getLotRow} from '../e2e/support/lotActions';
+import {getLotRow} from '../e2e/support/lotActions';
+import {getButton, getField} from '../e2e/support/pageActions';
 import {captureState, captureWhenVisible} from './support/captureState';
 
 // The pictures in docs/images are rows of these captures, in the variant 390-light-en.

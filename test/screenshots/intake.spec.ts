@@ -1,5 +1,6 @@
 import {expect, test} from '../e2e/support/fixtures';
-import {fillNewLot, getButton} from '../e2e/support/lotActions';
+import {fillNewLot} from '../e2e/support/lotActions';
+import {getButton} from '../e2e/support/pageActions';
 import {captureState, captureWhenVisible} from './support/captureState';
 import {captureText} from './support/captureText';
 import {captureReadStates, captureSaveStates} from './support/databaseStates';

@@ -1,7 +1,5 @@
 import {
   addDebtor,
-  closeSheet,
-  getField,
   getLedgerRows,
   openCustomer,
   openCustomers,
@@ -9,7 +7,12 @@ import {
   takeHeldPayment,
 } from '../e2e/support/customerActions';
 import {test} from '../e2e/support/fixtures';
-import {getButton, waitForSheetsToClose} from '../e2e/support/lotActions';
+import {
+  closeSheet,
+  getButton,
+  getField,
+  waitForSheetsToClose,
+} from '../e2e/support/pageActions';
 import {addRegularCustomer} from './support/addRegularCustomer';
 import {captureState, captureWhenVisible} from './support/captureState';
 import {captureText} from './support/captureText';

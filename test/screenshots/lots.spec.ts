@@ -1,13 +1,11 @@
 import {expect, test} from '../e2e/support/fixtures';
+import {getLotRow, getTimeline, openLot} from '../e2e/support/lotActions';
 import {
-  chooseLotOption,
+  chooseOption,
   getButton,
-  getLotRow,
-  getTimeline,
-  openLot,
   swipeLeft,
   waitForSheetsToClose,
-} from '../e2e/support/lotActions';
+} from '../e2e/support/pageActions';
 import {setGatewayModes} from '../support/devServer';
 import {captureState} from './support/captureState';
 import {captureText} from './support/captureText';
@@ -125,15 +123,15 @@ test('lot corrections', async ({page, device, facility}) => {
   await page.getByLabel('Dry weight').fill('51.5');
   await captureState(page, 'lots/log-weight');
   await getButton(page, 'Save weight').click();
-  await chooseLotOption(page, 'Cancel lot');
+  await chooseOption(page, 'Cancel lot');
   await page.getByRole('switch', {name: 'Waive the charge'}).click();
   await captureState(page, 'lots/cancel');
   await getButton(page, 'Keep lot').click();
-  await chooseLotOption(page, 'Step back one stage');
+  await chooseOption(page, 'Step back one stage');
   await page.getByLabel('Reason').fill('Still damp in the middle');
   await captureState(page, 'lots/rollback');
   await getButton(page, 'Move back to Drying').click();
-  await chooseLotOption(page, 'Cancel lot');
+  await chooseOption(page, 'Cancel lot');
   await page.getByLabel('Reason').fill('Taken back by the grower');
   await getButton(page, 'Cancel lot').click();
   await expect(getTimeline(page)).toContainText('Cancelled');
@@ -152,7 +150,7 @@ test('lot deletion', async ({page, device, facility}) => {
   await openLot(device, facility.owner, lot);
   await expect(getTimeline(page)).toBeVisible();
   await captureState(page, 'lots/long-values');
-  await chooseLotOption(page, 'Delete');
+  await chooseOption(page, 'Delete');
   await expect(getButton(page, 'Delete lot')).toBeVisible();
   await captureState(page, 'lots/delete');
   await getButton(page, 'Keep lot').click();

@@ -3,8 +3,9 @@ import {
   openOutboxScreen,
 } from '../e2e/support/accountActions';
 import {test} from '../e2e/support/fixtures';
-import {getButton, takeInLot} from '../e2e/support/lotActions';
+import {takeInLot} from '../e2e/support/lotActions';
 import {createFailedItem} from '../e2e/support/outboxActions';
+import {getButton} from '../e2e/support/pageActions';
 import {captureState} from './support/captureState';
 import {captureReadStates} from './support/databaseStates';
 

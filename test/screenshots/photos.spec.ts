@@ -1,10 +1,6 @@
 import {expect, test} from '../e2e/support/fixtures';
-import {
-  fillNewLot,
-  getButton,
-  getLotRow,
-  openLot,
-} from '../e2e/support/lotActions';
+import {fillNewLot, getLotRow, openLot} from '../e2e/support/lotActions';
+import {getButton} from '../e2e/support/pageActions';
 import {
   addFailingPhoto,
   getPhotoTiles,

@@ -1,5 +1,6 @@
 import {test} from '../e2e/support/fixtures';
-import {getButton, openLot} from '../e2e/support/lotActions';
+import {openLot} from '../e2e/support/lotActions';
+import {getButton} from '../e2e/support/pageActions';
 import {captureState, captureWhenVisible} from './support/captureState';
 import {captureText} from './support/captureText';
 import {captureSaveStates} from './support/databaseStates';

@@ -1,6 +1,6 @@
 import {getLedgerRows} from '../e2e/support/customerActions';
 import {test} from '../e2e/support/fixtures';
-import {getButton} from '../e2e/support/lotActions';
+import {getButton} from '../e2e/support/pageActions';
 import {addRegularCustomer} from './support/addRegularCustomer';
 import {captureWhenVisible} from './support/captureState';
 import {captureText} from './support/captureText';

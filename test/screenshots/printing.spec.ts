@@ -1,5 +1,5 @@
 import {test} from '../e2e/support/fixtures';
-import {getButton} from '../e2e/support/lotActions';
+import {getButton} from '../e2e/support/pageActions';
 import {openStatementSheet, savePrinters} from '../e2e/support/printing';
 import {BLUETOOTH_PRINTER, WIFI_PRINTER} from '../support/printers';
 import {captureState, captureWhenVisible} from './support/captureState';

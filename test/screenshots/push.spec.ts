@@ -1,6 +1,6 @@
 import {openAccountScreen} from '../e2e/support/accountActions';
 import {expect, test} from '../e2e/support/fixtures';
-import {getButton} from '../e2e/support/lotActions';
+import {getButton} from '../e2e/support/pageActions';
 import {captureState} from './support/captureState';
 
 test('alerts turned off', async ({page, device, facility}) => {

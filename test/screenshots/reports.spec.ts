@@ -1,6 +1,6 @@
 import {test} from '../e2e/support/fixtures';
-import {getButton, waitForSheetsToClose} from '../e2e/support/lotActions';
 import {selectPastMonths} from '../e2e/support/ownerActions';
+import {getButton, waitForSheetsToClose} from '../e2e/support/pageActions';
 import {captureText} from './support/captureText';
 import {captureReadStates} from './support/databaseStates';
 

@@ -1,6 +1,6 @@
 import {test} from '../e2e/support/fixtures';
-import {getButton} from '../e2e/support/lotActions';
 import {submitSetting} from '../e2e/support/ownerActions';
+import {getButton} from '../e2e/support/pageActions';
 import {captureText} from './support/captureText';
 import {captureSaveStates} from './support/databaseStates';
 

@@ -82,12 +82,14 @@ export function BatchSelectionScreen({
         </NestedHeader>
       }
       actions={
-        <Button
-          label={count > 0 ? actionLabel : t('selectPrompt')}
-          trailingIcon={count > 0 ? 'arrow-right' : undefined}
-          isDisabled={count === 0}
-          onPress={advanceSelection}
-        />
+        query.data?.length !== 0 && (
+          <Button
+            label={count > 0 ? actionLabel : t('selectPrompt')}
+            trailingIcon={count > 0 ? 'arrow-right' : undefined}
+            isDisabled={count === 0}
+            onPress={advanceSelection}
+          />
+        )
       }>
       <QueryContent query={query}>
         {lots =>

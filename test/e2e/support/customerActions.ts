@@ -3,7 +3,7 @@ import type {Locator, Page} from '@playwright/test';
 import type {PushPayload} from '../../../src/types/api';
 import type {TestFacility} from '../../support/TestFacility';
 import type {Device} from './Device';
-import {getButton, waitForSheetsToClose} from './lotActions';
+import {getButton, getField} from './pageActions';
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -19,10 +19,6 @@ export async function addDebtor(
   const customer = await facility.addCustomer(fields);
   const lot = await facility.addLot({customerId: customer.id, stage: 'dried'});
   return {...customer, lot};
-}
-
-export function getField(page: Page, label: string): Locator {
-  return page.getByRole('textbox', {name: label, exact: true});
 }
 
 export function getCustomerRows(page: Page): Locator {
@@ -54,19 +50,6 @@ export async function openCustomer(
 ): Promise<void> {
   await openCustomers(device, member);
   await getCustomerRows(device.page).filter({hasText: name}).click();
-}
-
-export async function closeSheet(page: Page): Promise<void> {
-  await page.keyboard.press('Escape');
-  await waitForSheetsToClose(page);
-}
-
-export async function chooseCustomerOption(
-  page: Page,
-  label: string,
-): Promise<void> {
-  await getButton(page, 'More options').click();
-  await page.getByRole('dialog').getByText(label, {exact: true}).click();
 }
 
 /** From Customer detail, submits a cash payment. */

@@ -2,10 +2,7 @@ import {expect} from '@playwright/test';
 import type {Locator, Page} from '@playwright/test';
 import type {TestFacility} from '../../support/TestFacility';
 import type {Device} from './Device';
-
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', {name, exact: true});
-}
+import {getButton, waitForSheetsToClose} from './pageActions';
 
 /** Finds a card of the Lots list by its code or customer. */
 export function getLotRow(page: Page, text: string): Locator {
@@ -15,21 +12,12 @@ export function getLotRow(page: Page, text: string): Locator {
     .filter({hasText: text});
 }
 
-/** Finds a labelled figure, such as "Ratio" or "Charge". */
-export function getFigure(scope: Page | Locator, label: string): Locator {
-  return scope.getByRole('group').filter({hasText: new RegExp(`^${label}`)});
-}
-
 export function getTimeline(page: Page): Locator {
   return page.getByRole('list', {name: 'Stages'});
 }
 
 export function getMessageLog(page: Page): Locator {
   return page.getByRole('list', {name: 'Messages'}).getByRole('listitem');
-}
-
-export async function waitForSheetsToClose(page: Page): Promise<void> {
-  await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 /** Signs `member` in and opens `lot` from the list. */
@@ -96,40 +84,4 @@ export async function advanceLot(
 ): Promise<void> {
   await submitAdvance(page, stageName, dryKg);
   await waitForSheetsToClose(page);
-}
-
-export async function chooseLotOption(
-  page: Page,
-  label: string,
-): Promise<void> {
-  await getButton(page, 'More options').click();
-  await getButton(page.getByRole('dialog'), label).click();
-}
-
-/** Uses touch events, because Chromium ends a mouse drag with a click on the row. */
-export async function swipeLeft(row: Locator): Promise<void> {
-  const devTools = await row.page().context().newCDPSession(row.page());
-  const {x, y, width, height} = (await row.boundingBox())!;
-  for (let distance = 0; distance <= 180; distance += 20) {
-    await devTools.send('Input.dispatchTouchEvent', {
-      type: distance === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [{x: x + width - 40 - distance, y: y + height / 2}],
-    });
-  }
-  await devTools.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
-}
-
-/** Starts counting taps on `page`, and returns a function that reads the count. */
-export async function startTapCounter(
-  page: Page,
-): Promise<() => Promise<number>> {
-  const counter = await page.evaluateHandle(() => {
-    const state = {tapCount: 0};
-    document.addEventListener('pointerdown', () => state.tapCount++, true);
-    return state;
-  });
-  return () => counter.evaluate(state => state.tapCount);
 }

@@ -1,6 +1,7 @@
 import type {TestFacility} from '../../support/TestFacility';
 import type {Device} from './Device';
-import {advanceLot, getButton, openLot} from './lotActions';
+import {advanceLot, openLot} from './lotActions';
+import {getButton} from './pageActions';
 
 /**
  * Marks a lot as Dried at 52 kg offline while another device lowers its raw weight to 40 kg,

@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import type {Device} from './Device';
-import {getButton} from './lotActions';
+import {getButton} from './pageActions';
 
 export async function openImportScreen(device: Device): Promise<void> {
   const {page} = device;

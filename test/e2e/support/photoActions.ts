@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 import type {Locator, Page} from '@playwright/test';
 import type {Device} from './Device';
-import {getButton, waitForSheetsToClose} from './lotActions';
+import {getButton, waitForSheetsToClose} from './pageActions';
 
 export function getPhotoTiles(page: Page): Locator {
   return page.getByRole('button', {name: /^Photo \d/});

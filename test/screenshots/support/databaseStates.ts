@@ -1,5 +1,5 @@
 import type {Device} from '../../e2e/support/Device';
-import {getButton} from '../../e2e/support/lotActions';
+import {getButton} from '../../e2e/support/pageActions';
 import {captureState, captureWhenVisible} from './captureState';
 
 /** Captures `<prefix>loading` and `<prefix>error` of the screen that `openScreen` opens. */
