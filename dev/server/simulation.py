@@ -45,6 +45,7 @@ class SimulatedEnvironment:
         self.random = Random()
         patch("app.core.clock.datetime", SimpleNamespace(now=lambda _zone: self.time)).start()
         patch("app.models.base.uuid4", self.generate_uuid).start()
+        patch("app.models.base.secrets", SimpleNamespace(randbits=self.random.getrandbits)).start()
 
     def generate_uuid(self) -> UUID:
         return UUID(int=self.random.getrandbits(128), version=4)

@@ -42,7 +42,7 @@ export class Random {
     ]) as Partial<Fields>;
   }
 
-  private drawBytes(): Buffer {
+  drawBytes(): Buffer {
     this.drawCount += 1;
     return createHash('sha256')
       .update(`${this.seed}/${this.drawCount}`)

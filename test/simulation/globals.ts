@@ -1,6 +1,7 @@
 // Replaces the process's ids, clock and timers, so that a seed gives the same run on any machine.
-// Import it first: the `uuid` package keeps the `randomUUID` that it finds when it loads.
+// Import it before the app's modules, which keep the `uuid` exports that they find when they load.
 import crypto from 'node:crypto';
+import * as uuid from 'uuid';
 import {Random} from './Random';
 
 // Far in the future, because the server's JWT library checks expiry against the real clock.
@@ -37,6 +38,12 @@ export function fireTimers(maxDelayMs: number): void {
 Date.now = () => clock.time + clock.deviceErrorMs;
 
 Object.assign(crypto, {randomUUID: () => idRandom.drawUuid()});
+
+// Without options, `v7` keeps state that would carry over from one seed to the next.
+require.cache[require.resolve('uuid')]!.exports = {
+  ...uuid,
+  v7: () => uuid.v7({random: idRandom.drawBytes()}),
+};
 
 Object.assign(globalThis, {
   setTimeout(callback: () => void, delayMs = 0) {

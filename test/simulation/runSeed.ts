@@ -137,6 +137,8 @@ async function syncAllDevices({devices}: World): Promise<void> {
 async function settleDevices(world: World): Promise<void> {
   const {devices, history} = world;
   const [ownerDevice] = devices;
+  // The server refuses a sign-in in the same millisecond as a removal.
+  clock.time += 1000;
   devices.forEach(device => device.setConnected(true));
   await syncDevice(ownerDevice);
   await ownerDevice.runAction(() => inviteMissingMembers(ownerDevice, world));
