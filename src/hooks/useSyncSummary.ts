@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {joinDetails} from '../utils/joinDetails';
-import {useFormatters} from './useFormatters';
 import {useSyncState} from './useSyncState';
 
 const STATUS_STYLES = {
@@ -14,12 +13,10 @@ const STATUS_STYLES = {
 /** Describes the sync state for the banner, the drawer and the sync screen. */
 export function useSyncSummary() {
   const {t} = useTranslation('outbox');
-  const {formatRelativeTime} = useFormatters();
   const isOnline = useSyncState('isOnline');
   const errorCode = useSyncState('errorCode');
   const pendingCount = useSyncState('pendingCount');
   const failedCount = useSyncState('failedCount');
-  const lastSyncedAt = useSyncState('lastSyncedAt');
 
   function getStatus(): keyof typeof STATUS_STYLES {
     if (failedCount > 0) {
@@ -52,9 +49,5 @@ export function useSyncSummary() {
       delayedText ||
       t('summary.synced'),
     bannerText: joinDetails(offlineText, delayedText, failedText, pendingText),
-    lastSyncText:
-      lastSyncedAt === null
-        ? undefined
-        : t('summary.lastSync', {time: formatRelativeTime(lastSyncedAt)}),
   };
 }

@@ -16,6 +16,7 @@ import {useFacilityProfile} from '../context/FacilityContext';
 import {formatCount} from '../domain/numberFormatting';
 import {formatPhone} from '../domain/phone';
 import {useIsCompactHeight} from '../hooks/useIsCompactHeight';
+import {useLastSyncText} from '../hooks/useLastSyncText';
 import {useLocalQuery} from '../hooks/useLocalQuery';
 import {useSyncSummary} from '../hooks/useSyncSummary';
 import {countActiveLots} from '../services/database/queries/lots';
@@ -77,7 +78,8 @@ export function DrawerMenu({activeRouteName, onSelect}: DrawerMenuProps) {
   const isCompactHeight = useIsCompactHeight();
   const insets = useSafeAreaInsets();
   const {facility, member} = useFacilityProfile();
-  const {tone, icon, title, lastSyncText} = useSyncSummary();
+  const {tone, icon, title} = useSyncSummary();
+  const lastSyncText = useLastSyncText();
   const {data: countsByStage = {}} = useLocalQuery(
     ['activeLotCounts'],
     countActiveLots,

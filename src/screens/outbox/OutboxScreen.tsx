@@ -12,6 +12,7 @@ import {
   ScreenScrollView,
 } from '../../components';
 import {useToast} from '../../context/ToastContext';
+import {useLastSyncText} from '../../hooks/useLastSyncText';
 import {useLocalQuery} from '../../hooks/useLocalQuery';
 import {useSyncState} from '../../hooks/useSyncState';
 import {useSyncSummary} from '../../hooks/useSyncSummary';
@@ -115,7 +116,7 @@ function SyncNowButton() {
 
 export function OutboxScreen() {
   const {t} = useTranslation('outbox');
-  const {lastSyncText} = useSyncSummary();
+  const lastSyncText = useLastSyncText();
   const query = useLocalQuery(['outboxSections'], listSections);
   const failedIds = query.data?.failed.map(({item}) => item.id) ?? [];
   const retry = useWriteMutation(({outbox}) => outbox.retryItems(failedIds));
