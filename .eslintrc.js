@@ -40,6 +40,14 @@ const MISSING_GLOBALS = [
   'document',
 ];
 
+const OVERSIZED_MODULES = ['zod', 'zod/mini', '@hookform/resolvers/zod'].map(
+  name => ({
+    name,
+    message:
+      "Metro does not tree-shake, so this bundles all of zod 4 and its locales (550 KB). Use 'zod/v3' with createFormResolver.",
+  }),
+);
+
 const PRODUCTION_FILES = ['App.tsx', 'index.js', 'src/**'];
 
 module.exports = {
@@ -91,7 +99,13 @@ module.exports = {
     {
       files: PRODUCTION_FILES,
       excludedFiles: ['src/platform/**'],
-      rules: {'no-restricted-imports': ['error', ...DEVICE_MODULES]},
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          ...DEVICE_MODULES,
+          ...OVERSIZED_MODULES,
+        ],
+      },
     },
     {
       files: ['src/services/**', 'src/domain/**'],
@@ -101,6 +115,7 @@ module.exports = {
           'react',
           'react-native',
           ...DEVICE_MODULES,
+          ...OVERSIZED_MODULES,
         ],
       },
     },

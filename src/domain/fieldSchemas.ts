@@ -1,5 +1,5 @@
 // Each schema turns an input's text into the value to store. An issue's message is an `InputError`.
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import type {Lot} from '../types/entities';
 import type {InputError, ParseResult} from './inputErrors';
 import {
@@ -27,7 +27,8 @@ export function createField<Value>(parseText: Parser<Value>) {
   return z.string().transform((text, context): Value => {
     const result = parseText(text);
     if (result.error) {
-      context.addIssue({code: 'custom', message: result.error});
+      // Without `fatal`, a later `refine` would still run and add a second issue.
+      context.addIssue({code: 'custom', message: result.error, fatal: true});
       return z.NEVER;
     }
     return result.value;
@@ -152,7 +153,7 @@ export function createLoggedWeightField(lot: Omit<LotWeights, 'weightGrams'>) {
 /** The weight on entering `transition.stage`. Only Dried requires one. */
 export function createTransitionWeightField(
   transition: Omit<LotWeights, 'weightGrams'>,
-): z.ZodType<number | null, string> {
+): z.ZodType<number | null, z.ZodTypeDef, string> {
   return transition.stage === 'dried'
     ? createLoggedWeightField(transition)
     : createOptionalField(text => parseMeasuredWeight(text, transition));

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {LANGUAGES} from '../i18n/languages';
 import type {KeyValueStorage} from '../types/platform';
 

@@ -1,9 +1,8 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {NavigationContainer, useNavigation} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {screen} from '@testing-library/react-native';
 import {useForm} from 'react-hook-form';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {
   Button,
   FormScreen,
@@ -12,6 +11,7 @@ import {
   useDiscardGuard,
 } from '../../src/components';
 import {weightField} from '../../src/domain/fieldSchemas';
+import {createFormResolver} from '../../src/utils/createFormResolver';
 import {renderComponent} from './support/render';
 import {fillField, pressButton} from './support/userActions';
 
@@ -19,7 +19,7 @@ const Stack = createNativeStackNavigator();
 
 function WeightForm() {
   const {control, handleSubmit} = useForm({
-    resolver: zodResolver(z.object({weight: weightField})),
+    resolver: createFormResolver(z.object({weight: weightField})),
     defaultValues: {weight: ''},
   });
   return (

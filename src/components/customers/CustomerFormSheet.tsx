@@ -1,4 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -12,6 +11,7 @@ import {
   type CustomerFields,
 } from '../../services/repositories/customerRepository';
 import type {Customer} from '../../types/entities';
+import {createFormResolver} from '../../utils/createFormResolver';
 import {generateId} from '../../utils/generateId';
 import {pickChangedFields} from '../../utils/objects';
 import {Button} from '../controls/Button';
@@ -50,7 +50,7 @@ function CustomerForm({
   const [original] = useState(customer);
   const [customerId] = useState(() => customer?.id ?? generateId());
   const {control, formState, handleSubmit, setFocus} = useForm({
-    resolver: zodResolver(customerFormSchema),
+    resolver: createFormResolver(customerFormSchema),
     defaultValues: original
       ? getSavedCustomerValues(original)
       : getNewCustomerValues(initialText, language),

@@ -1,6 +1,6 @@
 import {useWatch, type UseFormReturn} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {encodeAmount} from '../../domain/decimal';
 import {
   optionalPaymentAmountField,

@@ -1,4 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -13,6 +12,7 @@ import type {PaymentInput} from '../../services/repositories/ledgerRepository';
 import {makeStyles} from '../../theme';
 import type {Grams, MinorUnits, PaymentMethod} from '../../types/entities';
 import type {PickupReference} from '../../types/printers';
+import {createFormResolver} from '../../utils/createFormResolver';
 import {generateId} from '../../utils/generateId';
 import {joinDetails} from '../../utils/joinDetails';
 import {Button} from '../controls/Button';
@@ -57,7 +57,7 @@ export function PickupFormSheet({
     lotId ? [lotId] : readyLots.map(lot => lot.id),
   );
   const form = useForm({
-    resolver: zodResolver(pickupPaymentSchema),
+    resolver: createFormResolver(pickupPaymentSchema),
     defaultValues: {amountMinor: '', method: 'cash' as const},
   });
   const advance = useAdvanceLots();

@@ -1,8 +1,7 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useMutation} from '@tanstack/react-query';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {
   Button,
   Card,
@@ -23,6 +22,7 @@ import {
   rateField,
 } from '../../domain/fieldSchemas';
 import {getCurrencySymbol} from '../../domain/numberFormatting';
+import {createFormResolver} from '../../utils/createFormResolver';
 
 const facilitySchema = z.object({
   name: nameField,
@@ -37,7 +37,7 @@ export function CreateFacilityScreen() {
   const sessionManager = useSessionManager();
   const discardSheet = useSheet();
   const {control, formState, handleSubmit, setFocus} = useForm({
-    resolver: zodResolver(facilitySchema),
+    resolver: createFormResolver(facilitySchema),
     defaultValues: {
       name: '',
       place: '',

@@ -1,10 +1,9 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useMutation} from '@tanstack/react-query';
 import type {CountryCode} from 'libphonenumber-js';
 import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {Button, ErrorNotice, Notice, PhoneField} from '../../components';
 import {useServerUrl, useSessionManager} from '../../context/SessionContext';
 import {createField} from '../../domain/fieldSchemas';
@@ -14,6 +13,7 @@ import {
   parsePhone,
 } from '../../domain/phone';
 import {getErrorCode} from '../../services/AppError';
+import {createFormResolver} from '../../utils/createFormResolver';
 import {CountryCodeButton} from './CountryCodeButton';
 
 interface PhoneFormProps {
@@ -32,7 +32,7 @@ export function PhoneForm({
   const serverUrl = useServerUrl();
   const [country, setCountry] = useState(DEFAULT_COUNTRY);
   const {control, handleSubmit, setValue} = useForm({
-    resolver: zodResolver(
+    resolver: createFormResolver(
       z.object({phone: createField(text => parsePhone(text, country))}),
     ),
     defaultValues: {phone: formatShortPhone(initialPhone)},

@@ -1,8 +1,7 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useMutation} from '@tanstack/react-query';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {
   Button,
   FormSheet,
@@ -14,6 +13,7 @@ import {useServerUrl, useSessionManager} from '../../context/SessionContext';
 import {useToast} from '../../context/ToastContext';
 import {serverAddressField} from '../../domain/fieldSchemas';
 import type {InputError} from '../../domain/inputErrors';
+import {createFormResolver} from '../../utils/createFormResolver';
 
 function createSchema(allowsPlainHttp: boolean) {
   return z.object({
@@ -30,7 +30,7 @@ export function ServerAddressSheet({isOpen, onClose}: OverlayProps) {
   const sessionManager = useSessionManager();
   const showToast = useToast();
   const {control, formState, handleSubmit, reset} = useForm({
-    resolver: zodResolver(createSchema(allowsPlainHttp)),
+    resolver: createFormResolver(createSchema(allowsPlainHttp)),
     values: {serverUrl: useServerUrl()},
   });
 

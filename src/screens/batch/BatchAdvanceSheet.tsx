@@ -1,7 +1,6 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {
   BottomSheet,
   Button,
@@ -18,6 +17,7 @@ import {NOTIFYING_STAGES} from '../../domain/stages';
 import {sumWeights} from '../../domain/weights';
 import {useAdvanceLots} from '../../hooks/useAdvanceLots';
 import type {Lot, Stage} from '../../types/entities';
+import {createFormResolver} from '../../utils/createFormResolver';
 import {useFinishBatch} from './useFinishBatch';
 
 const batchSchema = z.object({chamber: chamberField});
@@ -40,7 +40,7 @@ export function BatchAdvanceSheet({
   const finishBatch = useFinishBatch();
   const advance = useAdvanceLots();
   const {control, handleSubmit} = useForm({
-    resolver: zodResolver(batchSchema),
+    resolver: createFormResolver(batchSchema),
     defaultValues: {chamber: ''},
   });
   const {rawGrams, dryGrams} = sumWeights(lots);

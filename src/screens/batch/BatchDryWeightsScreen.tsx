@@ -1,4 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
@@ -28,6 +27,7 @@ import {useSelection} from '../../hooks/useSelection';
 import type {BatchLot} from '../../services/database/queries/batchLots';
 import {makeStyles} from '../../theme';
 import type {ScreenProps} from '../../types/navigation';
+import {createFormResolver} from '../../utils/createFormResolver';
 import {DryWeightRow} from './DryWeightRow';
 import {createDryWeightsSchema} from './dryWeightsSchema';
 import {useBatchLots} from './useBatchLots';
@@ -67,7 +67,7 @@ export function BatchDryWeightsScreen({route}: ScreenProps<'BatchDryWeights'>) {
   const skippedCount = selectedIds.size - lots.length;
 
   const {control, handleSubmit, setFocus, formState} = useForm({
-    resolver: zodResolver(createDryWeightsSchema(lots)),
+    resolver: createFormResolver(createDryWeightsSchema(lots)),
     mode: 'onTouched',
     defaultValues: Object.fromEntries(lotIds.map(lotId => [lotId, ''])),
   });

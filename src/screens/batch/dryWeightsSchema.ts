@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {createLoggedWeightField} from '../../domain/fieldSchemas';
 import type {Grams, Lot} from '../../types/entities';
 

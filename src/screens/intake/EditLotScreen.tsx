@@ -1,4 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -26,6 +25,7 @@ import {
   type LotFields,
 } from '../../services/repositories/lotRepository';
 import type {ScreenProps} from '../../types/navigation';
+import {createFormResolver} from '../../utils/createFormResolver';
 import {pickChangedFields} from '../../utils/objects';
 import {ChargeCorrection} from './ChargeCorrection';
 import {ExpectedChargeRow} from './ExpectedChargeRow';
@@ -38,7 +38,7 @@ function EditLotForm({detail: {lot, events}}: {detail: LotDetail}) {
   const {formatKilograms} = useFormatters();
   const showToast = useToast();
   const {control, handleSubmit, formState} = useForm({
-    resolver: zodResolver(createLotFormSchema(lot)),
+    resolver: createFormResolver(createLotFormSchema(lot)),
     // An untouched field follows another device's edit, so that saving does not revert it.
     values: {
       customerId: lot.customerId,

@@ -1,4 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -24,6 +23,7 @@ import {
   type LotFields,
 } from '../../services/repositories/lotRepository';
 import type {Lot} from '../../types/entities';
+import {createFormResolver} from '../../utils/createFormResolver';
 import {generateId} from '../../utils/generateId';
 import {ExpectedChargeRow} from './ExpectedChargeRow';
 import {LotFormFields} from './LotFormFields';
@@ -49,7 +49,7 @@ export function NewLotForm({
   const [draftPhotos, setDraftPhotos] = useState<DraftPhoto[]>([]);
   const reportUnsavedPhotos = useUnsavedPhotoToast();
   const {control, handleSubmit, formState} = useForm({
-    resolver: zodResolver(newLotSchema),
+    resolver: createFormResolver(newLotSchema),
     defaultValues: {customerId, rawGrams: '', bagCount: '', gradeNote: ''},
   });
   const {guardSave, warningSheet} = useWarningGuard();

@@ -1,5 +1,5 @@
 import type {Control} from 'react-hook-form';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {
   bagCountField,
   createRawWeightField,

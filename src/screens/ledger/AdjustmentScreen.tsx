@@ -1,4 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -22,6 +21,7 @@ import {
   type AdjustmentInput,
 } from '../../services/repositories/ledgerRepository';
 import type {ScreenProps} from '../../types/navigation';
+import {createFormResolver} from '../../utils/createFormResolver';
 import {mapOptional} from '../../utils/objects';
 import {BalancePreview} from './BalancePreview';
 import {DateAndNoteFields} from './DateAndNoteFields';
@@ -40,7 +40,7 @@ function AdjustmentForm({detail}: {detail: CustomerDetail}) {
     useFormatters();
   const today = useToday();
   const {control, formState, handleSubmit, setFocus, setValue} = useForm({
-    resolver: zodResolver(adjustmentSchema),
+    resolver: createFormResolver(adjustmentSchema),
     defaultValues: {amountMinor: '', reason: '', date: today, note: ''},
   });
   const {saveEntry, isPending, error, discardSheet} = useEntrySave<

@@ -1,4 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
@@ -23,6 +22,7 @@ import {
   type PaymentInput,
 } from '../../services/repositories/ledgerRepository';
 import type {ScreenProps} from '../../types/navigation';
+import {createFormResolver} from '../../utils/createFormResolver';
 import {mapOptional} from '../../utils/objects';
 import {BalancePreview} from './BalancePreview';
 import {DateAndNoteFields} from './DateAndNoteFields';
@@ -36,7 +36,7 @@ function PaymentForm({detail}: {detail: CustomerDetail}) {
   const {canRecordPayments} = usePermissions();
   const today = useToday();
   const {control, formState, handleSubmit, setValue} = useForm({
-    resolver: zodResolver(paymentSchema),
+    resolver: createFormResolver(paymentSchema),
     defaultValues: {
       amountMinor: '',
       method: 'cash' as const,

@@ -1,4 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -15,6 +14,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useWriteMutation} from '../../hooks/useWriteMutation';
 import {voidEntry} from '../../services/repositories/ledgerRepository';
 import type {LedgerEntry} from '../../types/entities';
+import {createFormResolver} from '../../utils/createFormResolver';
 import {generateId} from '../../utils/generateId';
 import {BalancePreview} from './BalancePreview';
 import {voidSchema} from './entrySchemas';
@@ -29,7 +29,7 @@ export function VoidSheet({
   const detail = useCustomerDetail(entry.customerId).data;
   const [reversalId] = useState(generateId);
   const {control, formState, handleSubmit} = useForm({
-    resolver: zodResolver(voidSchema),
+    resolver: createFormResolver(voidSchema),
     defaultValues: {reason: ''},
   });
   const voidMutation = useWriteMutation(voidEntry, {

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {
   adjustmentAmountField,
   noteField,
@@ -9,7 +9,7 @@ import {
 import {parseAmount} from '../../domain/numberParsing';
 import type {MinorUnits} from '../../types/entities';
 
-const entryFields = {date: z.iso.date(), note: noteField};
+const entryFields = {date: z.string().date(), note: noteField};
 
 export type AdjustmentDirection = 'reduce' | 'add';
 

@@ -1,4 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -13,6 +12,7 @@ import {useToast} from '../../context/ToastContext';
 import {usePrinterMutation} from '../../hooks/usePrinters';
 import type {ScreenProps} from '../../types/navigation';
 import type {PaperWidthMm, PrinterSettings} from '../../types/printers';
+import {createFormResolver} from '../../utils/createFormResolver';
 import {generateId} from '../../utils/generateId';
 import {ConnectionCard} from './ConnectionCard';
 import {RemovePrinterRow} from './RemovePrinterRow';
@@ -33,7 +33,7 @@ export function PrinterFormScreen({
   const [newId] = useState(generateId);
   const {control, handleSubmit, formState} = useForm({
     defaultValues: getInitialValues(savedPrinter, newId),
-    resolver: zodResolver(createPrinterFormSchema(t)),
+    resolver: createFormResolver(createPrinterFormSchema(t)),
   });
   const {discardSheet, leaveWithoutAsking} = useDiscardGuard(formState.isDirty);
   const saveMutation = usePrinterMutation(

@@ -1,6 +1,6 @@
 import type {TFunction} from 'i18next';
 import type {Control} from 'react-hook-form';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {
   DEFAULT_PRINTER_PORT,
   parsePort,
@@ -20,7 +20,7 @@ const valuesSchema = z.object({
   port: z.string(),
   device: z.object({id: z.string(), name: z.string().nullable()}).nullable(),
   name: z.string(),
-  widthMm: z.literal([58, 80]),
+  widthMm: z.union([z.literal(58), z.literal(80)]),
 });
 
 export type PrinterFormValues = z.infer<typeof valuesSchema>;

@@ -1,7 +1,6 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {
   Button,
   Card,
@@ -23,6 +22,7 @@ import {useWriteMutation} from '../../hooks/useWriteMutation';
 import {setTemplate} from '../../services/repositories/facilityRepository';
 import {makeStyles} from '../../theme';
 import type {ScreenProps} from '../../types/navigation';
+import {createFormResolver} from '../../utils/createFormResolver';
 import {TemplatePreviewCard} from './TemplatePreviewCard';
 import {VariablePills} from './VariablePills';
 import {useCaretInsertion} from './useCaretInsertion';
@@ -54,7 +54,7 @@ export function TemplateEditorScreen({
   const defaultTemplate = defaultTemplates[useAppearance().language][stage];
   const {control, formState, handleSubmit, setValue} = useForm({
     mode: 'onChange',
-    resolver: zodResolver(useTemplateSchema()),
+    resolver: createFormResolver(useTemplateSchema()),
     defaultValues: {template: templates[stage] ?? defaultTemplate},
   });
   const text = useWatch({control, name: 'template'});

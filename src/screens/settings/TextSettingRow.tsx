@@ -1,8 +1,7 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {TextInputProps} from 'react-native';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {
   Button,
   FormSheet,
@@ -21,6 +20,7 @@ import {
   updateFacility,
   type FacilityFields,
 } from '../../services/repositories/facilityRepository';
+import {createFormResolver} from '../../utils/createFormResolver';
 import {pickChangedFields} from '../../utils/objects';
 
 interface TextSetting {
@@ -30,7 +30,7 @@ interface TextSetting {
   hint: string;
   initialText: string;
   /** Turns the typed text into the facility field that it sets. */
-  schema: z.ZodType<Partial<FacilityFields>, string>;
+  schema: z.ZodType<Partial<FacilityFields>, z.ZodTypeDef, string>;
   inputProps?: Pick<
     TextInputProps,
     'autoCapitalize' | 'inputMode' | 'placeholder'
@@ -53,7 +53,7 @@ function TextSettingSheet({
   const facility = useFacility();
   const showToast = useToast();
   const {control, formState, handleSubmit} = useForm({
-    resolver: zodResolver(z.object({setting: schema})),
+    resolver: createFormResolver(z.object({setting: schema})),
     defaultValues: {setting: initialText},
   });
   const save = useWriteMutation(updateFacility, {

@@ -1,7 +1,6 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {
   Button,
   Card,
@@ -16,6 +15,7 @@ import {useWorkspace} from '../../context/WorkspaceContext';
 import {nameField, phoneField} from '../../domain/fieldSchemas';
 import {formatPhone} from '../../domain/phone';
 import type {ScreenProps} from '../../types/navigation';
+import {createFormResolver} from '../../utils/createFormResolver';
 import {pickChangedFields} from '../../utils/objects';
 import {useMemberMutation} from './useMembers';
 import {useShareInvite} from './useShareInvite';
@@ -40,7 +40,7 @@ export function MemberFormScreen({
   const showToast = useToast();
   const shareInvite = useShareInvite();
   const {control, formState, handleSubmit, setFocus} = useForm({
-    resolver: zodResolver(member ? editSchema : inviteSchema),
+    resolver: createFormResolver(member ? editSchema : inviteSchema),
     defaultValues: {
       name: member?.name ?? '',
       phone: member?.phone ?? '',

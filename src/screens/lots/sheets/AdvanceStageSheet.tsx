@@ -1,7 +1,6 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {
   Button,
   FormSheet,
@@ -27,6 +26,7 @@ import {DRY_STAGES, NOTIFYING_STAGES} from '../../../domain/stages';
 import {useAdvanceLots} from '../../../hooks/useAdvanceLots';
 import {useFormatters} from '../../../hooks/useFormatters';
 import type {Stage} from '../../../types/entities';
+import {createFormResolver} from '../../../utils/createFormResolver';
 import {useUsualRatioText} from '../useUsualRatioText';
 import type {LotSheetProps} from './LotSheetProps';
 import {RatioTile} from './RatioTile';
@@ -50,7 +50,7 @@ export function AdvanceStageSheet({
   const isWeightRequired = stage === 'dried';
 
   const {control, handleSubmit, formState} = useForm({
-    resolver: zodResolver(
+    resolver: createFormResolver(
       z.object({
         weightGrams: createTransitionWeightField({rawGrams, stage}),
         chamber: chamberField,

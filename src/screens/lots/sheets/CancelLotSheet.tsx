@@ -1,9 +1,8 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {Button, FormSheet, SwitchRow, TextField} from '../../../components';
 import {Consequence, StageChange} from '../../../components/lots/Consequence';
 import {usePermissions} from '../../../context/FacilityContext';
@@ -11,6 +10,7 @@ import {noteField} from '../../../domain/fieldSchemas';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {cancelLot} from '../../../services/repositories/stageEventRepository';
 import {makeStyles} from '../../../theme';
+import {createFormResolver} from '../../../utils/createFormResolver';
 import type {LotSheetProps} from './LotSheetProps';
 import {useEventMutation} from './useEventMutation';
 import {useLotSubtitle} from './useLotSubtitle';
@@ -34,7 +34,7 @@ export function CancelLotSheet({
   );
 
   const {control, handleSubmit, formState} = useForm({
-    resolver: zodResolver(cancelSchema),
+    resolver: createFormResolver(cancelSchema),
     defaultValues: {reason: ''},
   });
   const {eventId, save} = useEventMutation(

@@ -1,13 +1,13 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {Button, FormSheet, NumberField} from '../../../components';
 import {Consequence} from '../../../components/lots/Consequence';
 import {createLoggedWeightField} from '../../../domain/fieldSchemas';
 import {DRY_STAGES} from '../../../domain/stages';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {logWeight} from '../../../services/repositories/stageEventRepository';
+import {createFormResolver} from '../../../utils/createFormResolver';
 import type {LotSheetProps} from './LotSheetProps';
 import {RatioTile} from './RatioTile';
 import {useEventMutation} from './useEventMutation';
@@ -26,7 +26,7 @@ export function LogWeightSheet({
   const isDry = DRY_STAGES.includes(stage);
 
   const {control, handleSubmit, formState} = useForm({
-    resolver: zodResolver(
+    resolver: createFormResolver(
       z.object({weightGrams: createLoggedWeightField(lot)}),
     ),
     defaultValues: {weightGrams: ''},

@@ -1,13 +1,13 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import {z} from 'zod/v3';
 import {Button, FormSheet, Notice, TextField} from '../../../components';
 import {StageChange} from '../../../components/lots/Consequence';
 import {reasonField} from '../../../domain/fieldSchemas';
 import {deriveLotState, type RollbackPlan} from '../../../domain/lotRules';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {rollBackLot} from '../../../services/repositories/stageEventRepository';
+import {createFormResolver} from '../../../utils/createFormResolver';
 import type {LotSheetProps} from './LotSheetProps';
 import {useEventMutation} from './useEventMutation';
 import {useLotSubtitle} from './useLotSubtitle';
@@ -30,7 +30,7 @@ export function RollbackSheet({
     deriveLotState(lot.rawGrams, remainingEvents).chargeMinor - lot.chargeMinor;
 
   const {control, handleSubmit, formState} = useForm({
-    resolver: zodResolver(rollbackSchema),
+    resolver: createFormResolver(rollbackSchema),
     defaultValues: {reason: ''},
   });
   const {eventId, save} = useEventMutation(
