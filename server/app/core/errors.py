@@ -41,6 +41,7 @@ class ErrorCode(StrEnum):
     WEIGHT_ABOVE_RAW = auto()
     RAW_BELOW_DRY = auto()
     STAGE_CONFLICT = auto()
+    RATE_UNKNOWN = auto()
     ENTRY_ALREADY_REVERSED = auto()
     PAYMENT_ALREADY_REVIEWED = auto()
 

@@ -8,6 +8,16 @@ def get_effective_rate(facility: Facility, customer: Customer) -> Decimal:
     return customer.rate_per_kg or facility.rate_per_kg
 
 
+def get_issued_rates(facility: Facility) -> set[Decimal]:
+    return {facility.rate_per_kg, *map(Decimal, facility.issued_rates)}
+
+
+def record_issued_rate(facility: Facility, rate_per_kg: Decimal | None) -> None:
+    """Call it before `rate_per_kg` replaces the facility's rate, so that both are recorded."""
+    if rate_per_kg is not None:
+        facility.issued_rates = sorted(map(str, get_issued_rates(facility) | {rate_per_kg}))
+
+
 def select_charge_rate(
     facility: Facility, customer: Customer, device_rate: Decimal | None
 ) -> Decimal:

@@ -8,7 +8,7 @@ from sqlmodel import not_, or_, select
 from app.core.errors import ErrorCode
 from app.customers.anonymisation import anonymise_customer
 from app.customers.members import deactivate_customer_members
-from app.customers.rates import get_effective_rate
+from app.customers.rates import get_effective_rate, record_issued_rate
 from app.models.customer import Customer
 from app.models.enums import HeldPaymentStatus, PreferredChannel
 from app.models.ledger import HeldPayment, LedgerEntry
@@ -33,6 +33,8 @@ def apply_customer_item(batch: PushBatch, item: CustomerItem) -> None:
         edit_customer(batch, item, customer, edited_at)
     elif batch.is_replay(item) and not customer.anonymised:
         fill_unset_fields(batch, item, customer, edited_at)
+    if batch.is_owner:
+        record_issued_rate(batch.facility, item.payload.rate_per_kg)
 
 
 def resolve_customer(batch: PushBatch, customer_id: str) -> Customer:

@@ -5,14 +5,14 @@ from decimal import Decimal
 from itertools import pairwise
 
 from app.core.errors import ErrorCode
-from app.customers.rates import select_charge_rate
+from app.customers.rates import get_issued_rates, select_charge_rate
 from app.lots.messages import queue_stage_message
 from app.lots.rules import STAGE_ORDER, derive_lot_state, get_entered_stages, is_transition_to
 from app.lots.service import refresh_lot, undelete_lot
 from app.models.enums import Stage, StageEventKind
 from app.models.lot import Lot, StageEvent
 from app.sync.batch import PushBatch
-from app.sync.item_errors import ItemRejectedError, create_conflict_error
+from app.sync.item_errors import ItemBlockedError, ItemRejectedError, create_conflict_error
 from app.sync.schemas import StageEventItem
 
 NEXT_STAGES = dict(pairwise(STAGE_ORDER))
@@ -77,8 +77,12 @@ def select_event_rate(
 ) -> Decimal | None:
     if not is_transition_to(event, Stage.DRIED):
         return None
-    if is_replay and event.rate_per_kg is not None:
-        return event.rate_per_kg
+    if batch.is_in_replay_window and event.rate_per_kg is not None:
+        # A rate set after the backup is unknown until its owner's device has replayed it.
+        if event.rate_per_kg not in get_issued_rates(batch.facility):
+            raise ItemBlockedError(ErrorCode.RATE_UNKNOWN)
+        if is_replay:
+            return event.rate_per_kg
     # A duplicate takes the fixed rate, so that it cannot change the charge even if it is older.
     fixed_rate = derive_lot_state(lot.raw_kg, batch.rows.events_by_lot_id[lot.id]).rate_per_kg
     customer = batch.rows.customers.get_row(lot.customer_id)

@@ -21,6 +21,8 @@ class Facility(EditableModel, SyncedModel, table=True):
     place: str = Field(max_length=80)
     rate_per_kg: Decimal = Field(max_digits=7, decimal_places=2)
     previous_rate_per_kg: Decimal | None = Field(default=None, max_digits=7, decimal_places=2)
+    # Every rate that an owner has set, for the facility or for a customer.
+    issued_rates: list[str] = Field(default_factory=list, sa_type=JSON)
     currency: str = Field(max_length=3)
     time_zone: str = Field(default=DEFAULT_TIME_ZONE, max_length=64)
     channels: dict[str, bool] = Field(default_factory=DEFAULT_CHANNELS.copy, sa_type=JSON)

@@ -3,6 +3,7 @@
 from sqlmodel import select
 
 from app.core.errors import ErrorCode
+from app.customers.rates import record_issued_rate
 from app.models.ledger import LedgerEntry
 from app.sync.batch import PushBatch
 from app.sync.item_errors import ItemRejectedError
@@ -27,6 +28,7 @@ def apply_facility_item(batch: PushBatch, item: FacilityItem) -> None:
     if changes_currency and not batch.is_replay(item) and has_ledger_entries(batch):
         raise ItemRejectedError(ErrorCode.CURRENCY_LOCKED)
 
+    record_issued_rate(facility, item.payload.rate_per_kg)
     if fields.get("rate_per_kg", facility.rate_per_kg) != facility.rate_per_kg:
         facility.previous_rate_per_kg = facility.rate_per_kg
     write_fields(facility, fields, edited_at)

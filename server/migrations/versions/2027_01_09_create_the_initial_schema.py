@@ -22,6 +22,7 @@ def upgrade() -> None:
         sa.Column("place", sa.String(80), nullable=False),
         sa.Column("rate_per_kg", sa.Numeric(precision=7, scale=2), nullable=False),
         sa.Column("previous_rate_per_kg", sa.Numeric(precision=7, scale=2), nullable=True),
+        sa.Column("issued_rates", sa.JSON(), nullable=False),
         sa.Column("currency", sa.String(3), nullable=False),
         sa.Column("time_zone", sa.String(64), nullable=False),
         sa.Column("channels", sa.JSON(), nullable=False),

@@ -129,13 +129,30 @@ def test_replay_keeps_both_codes(owner_device, customer_id, restore_backup):
     assert (result["row"]["code"], result["row"]["alternateCode"]) == ("L-0002", "L-0002-B")
 
 
-def test_replay_keeps_a_rate_that_the_backup_lacks(staff_device, lot_id, restore_backup):
+@pytest.mark.parametrize("table", ["facilities", "customers"])
+def test_replay_keeps_a_rate_that_the_owner_has_replaced_twice(
+    owner_device, staff_device, facility, customer_id, lot_id, restore_backup, table
+):
     restore_backup()
+    row_id = facility.id if table == "facilities" else customer_id
+    edits = [build_edit(table, row_id, ratePerKg=rate) for rate in ("6", "7", "8")]
+    owner_device.apply_items(*map(mark_replay, edits))
     events = [build_transition(lot_id, "drying"), build_transition(lot_id, "dried", ratePerKg="6")]
 
     staff_device.apply_items(*map(mark_replay, events))
 
     assert staff_device.pull_values("lots", "charge") == ["1500.00"]
+
+
+@pytest.mark.parametrize("is_replay", [True, False])
+def test_dried_event_waits_until_an_owner_has_set_its_rate(
+    staff_device, lot_id, restore_backup, is_replay
+):
+    restore_backup()
+    staff_device.apply_items(build_transition(lot_id, "drying"))
+    event = {**build_transition(lot_id, "dried", ratePerKg="6"), "isReplay": is_replay}
+
+    assert staff_device.push_item(event) == ("blocked", "rate_unknown")
 
 
 def test_replay_that_needs_another_device_is_blocked(staff_device, lot_id, restore_backup):
@@ -184,14 +201,15 @@ def test_replayed_import_completes_a_customer_whose_rename_came_first(
 
 @pytest.mark.parametrize("device_order", list(permutations(range(3))))
 def test_replays_converge_in_any_order_of_devices(
-    owner_device, customer_id, lot_id, restore_backup, device_order
+    owner_device, facility, customer_id, lot_id, restore_backup, device_order
 ):
     drying = build_transition(lot_id, "drying")
     dried = build_transition(lot_id, "dried", ratePerKg="4", at=format_relative_time(hours=-1))
     correction = build_edit("lots", lot_id, rawKg="2500")
     rollback = build_rollback(lot_id, "drying", [dried["rowId"]])
     dried_again = build_transition(lot_id, "dried", weightKg="520", ratePerKg="5")
-    outboxes = [[drying], [dried, dried_again], [correction, rollback]]
+    rate_change = build_edit("facilities", facility.id, ratePerKg="5")
+    outboxes = [[drying], [dried, dried_again], [correction, rollback, rate_change]]
     restore_backup()
 
     for index in device_order:

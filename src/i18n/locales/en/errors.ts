@@ -35,6 +35,7 @@ export const errors = {
   invalid_payload:
     'Some details were not accepted. Discard this and enter it again.',
   parent_missing: 'Waiting for its lot or customer to sync first.',
+  rate_unknown: 'Waiting for the owner’s phone to sync this drying rate.',
   row_purged: 'This record was deleted for good.',
   currency_locked:
     'The currency can’t change once there are charges or payments.',
