@@ -39,7 +39,7 @@ test.describe('the sample facility’s owner', () => {
       .filter({hasNotText: 'Not delivered'})
       .first()
       .click();
-    await captureWhenVisible(page, 'Stages', 'guide/lot');
+    await captureWhenVisible(page, 'Advance stage', 'guide/lot');
     await getButton(page, 'Advance stage').click();
     await captureWhenVisible(page, 'To hand over', 'guide/pickup');
   });
