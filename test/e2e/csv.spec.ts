@@ -1,3 +1,4 @@
+import {openCustomers} from './support/customerActions';
 import {expect, test} from './support/fixtures';
 import {chooseCsvFile, openImportScreen} from './support/ownerActions';
 import {getButton, getFigure} from './support/pageActions';
@@ -10,6 +11,35 @@ async function previewFile(device, facility, content) {
   await openImportScreen(device);
   await chooseCsvFile(device.page, content);
 }
+
+test('the empty customer list leads to the import', async ({
+  page,
+  device,
+  facility,
+}) => {
+  await openCustomers(device, facility.owner);
+
+  await getButton(page, 'Import from CSV').click();
+
+  await expect(getButton(page, 'Choose file')).toBeVisible();
+});
+
+test('the sample file reaches the share sheet', async ({
+  page,
+  device,
+  facility,
+}) => {
+  await device.signIn(facility.owner);
+  await openImportScreen(device);
+
+  await getButton(page, 'Share a sample file').click();
+
+  await expect
+    .poll(() => device.getExternalAppRequests())
+    .toMatchObject([
+      {text: expect.stringContaining('Name,Phone,Opening balance')},
+    ]);
+});
 
 test('an Excel file imports offline, with its balances', async ({
   page,

@@ -9,6 +9,7 @@ import {
   ErrorState,
   OutboxBanner,
   Screen,
+  ScreenScrollView,
   SkeletonState,
   useScreenListProps,
 } from '../../components';
@@ -57,7 +58,11 @@ function MyLotList() {
   const {items, error, refetch, loadNextPage} = useCustomerLots(customerId);
 
   if (error) {
-    return <ErrorState error={error} onRetry={refetch} />;
+    return (
+      <ScreenScrollView>
+        <ErrorState error={error} onRetry={refetch} />
+      </ScreenScrollView>
+    );
   }
   if (!items) {
     return <SkeletonState />;

@@ -150,6 +150,14 @@ describe('the statement', () => {
     ).toContain('Weight corrected');
   });
 
+  it('has the note of an entry', async () => {
+    const ledgerEntries = [buildPayment({note: 'Paid by his son'})];
+
+    expect(await printLines(STATEMENT, {ledgerEntries})).toContain(
+      'Paid by his son',
+    );
+  });
+
   it('has a UPI QR code for the amount owed', async () => {
     const printout = await printDocument(STATEMENT, {
       facilities: [UPI_FACILITY],

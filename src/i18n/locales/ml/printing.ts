@@ -136,7 +136,7 @@ export const printing: Locale['printing'] = {
   entries: {
     kinds: {charge: 'ഉണക്കുകൂലി', payment: 'പേയ്മെന്റ്', adjustment: 'അഡ്ജസ്റ്റ്മെന്റ്'},
     openingBalance: 'മുൻബാക്കി',
-    reversal: 'അസാധുവാക്കി: {{title}}',
+    reversal: 'അസാധു: {{title}}',
     chargeBasis: '{{weight}} kg × {{rate}}',
     reversalCauses: {
       weight_corrected: 'തൂക്കം തിരുത്തി',

@@ -41,6 +41,7 @@ function buildLineBlocks(
   return collectBlocks(
     createRow(getEntryTitle(line, language), amount, 'bold'),
     detail !== null && createDetail(detail, ''),
+    line.note !== null && createDetail(line.note, ''),
     createDetail(date, t('statement.runningBalance', {balance})),
   );
 }
