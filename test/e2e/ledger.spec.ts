@@ -30,9 +30,9 @@ test('acceptance 5: a payment of 600 and an adjustment of −50 leave 350.00 of 
 
   await expect(getBalance(page)).toHaveText('Owes₹350.00');
   await expect(getLedgerRows(page)).toContainText([
-    '−₹50.00Balance ₹350.00',
-    '−₹600.00Balance ₹400.00',
-    '+₹1,000.00Balance ₹1,000.00',
+    /−₹50\.00.*Balance ₹350\.00/,
+    /−₹600\.00.*Balance ₹400\.00/,
+    /\+₹1,000\.00.*Balance ₹1,000\.00/,
   ]);
   await device.runSync();
   expect(await listServerAmounts(facility)).toEqual([
@@ -136,7 +136,7 @@ test('permitted staff record payments but no adjustments', async ({
 
   await submitPayment(page, '600');
 
-  await expect(getLedgerRows(page).first()).toContainText('Biju−₹600.00');
+  await expect(getLedgerRows(page).first()).toContainText(/−₹600\.00.*Biju/);
   await expect(getButton(page, 'Add adjustment')).toBeHidden();
 });
 

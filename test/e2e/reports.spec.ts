@@ -1,8 +1,7 @@
+import {getPastDate} from './support/customerActions';
 import {expect, test} from './support/fixtures';
 import {selectPastMonths} from './support/ownerActions';
 import {getButton, getFigure} from './support/pageActions';
-
-const DAY_MS = 86_400_000;
 
 async function openReports(device, facility) {
   await device.signIn(facility.owner);
@@ -58,7 +57,7 @@ test('30 days includes a lot that 7 days leaves out', async ({
   device,
   facility,
 }) => {
-  await facility.addLot({at: new Date(Date.now() - 10 * DAY_MS)});
+  await facility.addLot({at: getPastDate(10)});
   await openReports(device, facility);
   await expect(page.getByText('No lots received in this period')).toBeVisible();
 
@@ -86,7 +85,7 @@ test('a tap on a narrow bar shows its date and count', async ({
   device,
   facility,
 }) => {
-  await facility.addLot({at: new Date(Date.now() - 10 * DAY_MS)});
+  await facility.addLot({at: getPastDate(10)});
   await openReports(device, facility);
   await page.getByRole('radio', {name: '30 days'}).click();
   const bar = page.getByRole('img', {name: ': 1 lot'});
