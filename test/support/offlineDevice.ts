@@ -4,6 +4,7 @@ import {saveSession} from '../../src/services/session/sessionStorage';
 import type {SyncTable} from '../../src/types/api';
 import type {EntitiesByTable, Role} from '../../src/types/entities';
 import {createFakePlatform} from '../fakes/createFakePlatform';
+import {TestDevice} from './TestDevice';
 import {
   buildFacility,
   buildMember,
@@ -11,7 +12,6 @@ import {
   FACILITY_ID,
   MEMBER_ID,
 } from './entityBuilders';
-import {TestDevice} from './TestDevice';
 
 export type SyncedRows = {[Table in SyncTable]?: EntitiesByTable[Table][]};
 
