@@ -3,8 +3,9 @@ import {openMembershipDatabase} from '../../src/services/session/membershipDatab
 import {startSyncTriggers} from '../../src/services/sync/syncTriggers';
 import {createFakePlatform} from '../fakes/createFakePlatform';
 import {TestDevice} from '../support/TestDevice';
+import {createFacility} from '../support/TestFacility';
 import {waitUntil} from '../support/waitUntil';
-import {createScenario} from './scenario';
+import {createScenario, serverUrl} from './scenario';
 
 async function syncUntilSignedOut(device) {
   await device.workspace.sync.requestSync();
@@ -72,6 +73,22 @@ test('signing out deletes the database', async () => {
   expect(
     await openMembershipDatabase(owner.platform, facility.owner),
   ).toMatchObject({isNew: true});
+});
+
+test('switching deletes the database of a membership that was removed meanwhile', async () => {
+  const {owner, facility} = await createScenario();
+  const {phone} = facility.owner;
+  const otherFacility = await createFacility(serverUrl);
+  const {id: otherMemberId} = await otherFacility.addStaff({phone});
+  const switchMembership = memberId =>
+    owner.sessionManager.switchMembership(owner.workspace, memberId);
+  await switchMembership(otherMemberId);
+  await switchMembership(facility.owner.id);
+  await otherFacility.api.members.removeMember(otherMemberId);
+
+  await switchMembership(facility.owner.id);
+
+  expect(owner.platform.sqlite.listFileNames()).toHaveLength(1);
 });
 
 test('a token that survived a reinstall is discarded', async () => {

@@ -32,7 +32,7 @@ export type SessionState =
     }
   | {status: 'signedIn'; workspace: Workspace};
 
-export class UnsyncedWorkError extends Error {
+class UnsyncedWorkError extends Error {
   readonly itemCount: number;
 
   constructor(itemCount: number) {
@@ -117,9 +117,12 @@ export class SessionManager {
     memberId: string,
   ): Promise<void> {
     await requireSyncedOutbox(workspace);
-    await this.startSession(
-      await workspace.api.auth.switchMembership({memberId}),
+    const response = await workspace.api.auth.switchMembership({memberId});
+    // The new session does not list these, so its sign-out would leave their data behind.
+    const removedMemberships = workspace.session.memberships.filter(
+      ({id}) => !response.memberships.some(membership => membership.id === id),
     );
+    await this.startSession(response, removedMemberships);
   }
 
   /** Erases the number's data from this device. Rejects with `UnsyncedWorkError`. */
@@ -162,14 +165,17 @@ export class SessionManager {
     this.state.setState({status: 'signedOut'});
   }
 
-  private startSession({member, ...response}: SessionResponse): Promise<void> {
+  private startSession(
+    {member, ...response}: SessionResponse,
+    erasedMemberships: Membership[] = [],
+  ): Promise<void> {
     if (!member) {
       throw new Error('SessionResponse.member is null');
     }
     const session = {...response, member, serverUrl: this.serverUrl.getState()};
     return this.transitions.runExclusive(() =>
       this.guardStorage(async () => {
-        await this.leaveWorkspace();
+        await this.leaveWorkspace(erasedMemberships);
         const {database} = await openMembershipDatabase(this.platform, member);
         await saveSession(this.platform, session);
         await this.enterWorkspace(session, database);
@@ -188,10 +194,7 @@ export class SessionManager {
         return;
       }
       await this.guardStorage(async () => {
-        await this.leaveWorkspace();
-        for (const membership of erasedMemberships) {
-          await eraseMembershipData(this.platform, membership);
-        }
+        await this.leaveWorkspace(erasedMemberships);
         await deleteSession(this.platform);
         this.state.setState(nextState);
       });
@@ -219,11 +222,14 @@ export class SessionManager {
     this.state.setState({status: 'signedIn', workspace});
   }
 
-  private async leaveWorkspace(): Promise<void> {
+  private async leaveWorkspace(erasedMemberships: Membership[]): Promise<void> {
     const state = this.state.getState();
     if (state.status === 'signedIn') {
       this.state.setState({status: 'loading'});
       await state.workspace.close();
+    }
+    for (const membership of erasedMemberships) {
+      await eraseMembershipData(this.platform, membership);
     }
   }
 
