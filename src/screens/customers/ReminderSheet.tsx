@@ -13,13 +13,15 @@ import {useFacility} from '../../context/FacilityContext';
 import {usePlatform} from '../../context/PlatformContext';
 import {formatPhone} from '../../domain/phone';
 import {LANGUAGE_NAMES} from '../../i18n/languages';
+import {
+  composeMessage,
+  DEVICE_CHANNELS,
+  type DeviceChannel,
+} from '../../services/composeMessage';
 import {buildReminderText} from '../../services/reminderText';
 import {makeStyles, RADII} from '../../theme';
 import type {Customer, MinorUnits} from '../../types/entities';
 import {joinDetails} from '../../utils/joinDetails';
-
-const REMINDER_CHANNELS = ['sms', 'whatsapp'] as const;
-type ReminderChannel = (typeof REMINDER_CHANNELS)[number];
 
 interface ReminderSheetProps extends OverlayProps {
   customer: Customer & {phone: string};
@@ -41,10 +43,8 @@ export function ReminderSheet({
   const primaryChannel =
     customer.preferredChannel === 'whatsapp' ? 'whatsapp' : 'sms';
   const composeMutation = useMutation({
-    mutationFn: (channel: ReminderChannel) =>
-      channel === 'sms'
-        ? externalApps.composeSms(customer.phone, text)
-        : externalApps.composeWhatsAppMessage(customer.phone, text),
+    mutationFn: (channel: DeviceChannel) =>
+      composeMessage(externalApps, channel, customer.phone, text),
     onSuccess: () => onClose(),
   });
 
@@ -62,7 +62,7 @@ export function ReminderSheet({
         formatPhone(customer.phone),
         LANGUAGE_NAMES[customer.language],
       )}
-      actions={REMINDER_CHANNELS.map(channel => (
+      actions={DEVICE_CHANNELS.map(channel => (
         <Button
           key={channel}
           variant={channel === primaryChannel ? 'primary' : 'tonal'}

@@ -13,11 +13,14 @@ import {usePlatform} from '../../context/PlatformContext';
 import {useToast} from '../../context/ToastContext';
 import {formatPhone} from '../../domain/phone';
 import {useWriteMutation} from '../../hooks/useWriteMutation';
+import {
+  composeMessage,
+  DEVICE_CHANNELS,
+  type DeviceChannel,
+} from '../../services/composeMessage';
 import {resendNotification} from '../../services/repositories/notificationRepository';
 import {makeStyles} from '../../theme';
 import type {Customer, NotificationLog} from '../../types/entities';
-
-const DEVICE_CHANNELS = ['whatsapp', 'sms'] as const;
 
 function SendFromDeviceButton({phone, text}: {phone: string; text: string}) {
   const {t} = useTranslation(['messages', 'common']);
@@ -25,11 +28,9 @@ function SendFromDeviceButton({phone, text}: {phone: string; text: string}) {
   const showToast = useToast();
   const sheet = useSheet();
 
-  async function composeMessage(channel: (typeof DEVICE_CHANNELS)[number]) {
+  async function openMessagingApp(channel: DeviceChannel) {
     try {
-      await (channel === 'sms'
-        ? externalApps.composeSms(phone, text)
-        : externalApps.composeWhatsAppMessage(phone, text));
+      await composeMessage(externalApps, channel, phone, text);
     } catch {
       showToast(
         t('appUnavailable', {channel: t(`common:channels.${channel}`)}),
@@ -53,7 +54,7 @@ function SendFromDeviceButton({phone, text}: {phone: string; text: string}) {
         options={DEVICE_CHANNELS.map(channel => ({
           label: t(`common:channels.${channel}`),
           icon: CHANNEL_ICONS[channel],
-          onPress: () => composeMessage(channel),
+          onPress: () => openMessagingApp(channel),
         }))}
       />
     </>

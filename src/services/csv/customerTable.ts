@@ -8,7 +8,7 @@ import {
   type CustomerColumn,
 } from './customerColumns';
 
-export const MAX_IMPORT_ROW_COUNT = 20_000;
+const MAX_IMPORT_ROW_COUNT = 20_000;
 const HEADER_SEARCH_ROW_COUNT = 50;
 const DELIMITERS = [',', ';', '\t', '|'];
 const TOTAL_LABEL = /^(?:(?:grand |sub ?)?totals?|ആകെ|மொத்தம்):?$/i;

@@ -5,7 +5,7 @@ import type {Database} from '../database/Database';
 import type {PhotoDirectory} from './PhotoDirectory';
 import {pruneFiles} from './pruneFiles';
 
-export const MAX_CACHE_BYTE_COUNT = 200 * 1024 * 1024;
+const MAX_CACHE_BYTE_COUNT = 200 * 1024 * 1024;
 
 /** Holds a membership's photo files: those taken on this device, and those downloaded on demand. */
 export class PhotoCache {

@@ -11,7 +11,8 @@ import type {
 import type {OutboxItem} from '../../../types/outbox';
 import {groupBy, indexById} from '../../../utils/collections';
 import type {SqlReader} from '../../database/Database';
-import {findEntities, selectEntities} from '../../database/entityTables';
+import {findEntities} from '../../database/entityTables';
+import {findFacility} from '../../database/queries/facility';
 import {getSyncMetadata} from '../../database/syncMetadata';
 import {filterItems, LOT_WORK_TABLES} from '../outboxTable';
 import {applyLotItem, createEventFromItem} from './applyItem';
@@ -102,11 +103,7 @@ async function predictChannels(
   reader: SqlReader,
   customerIds: string[],
 ): Promise<ChannelsByCustomerId> {
-  const [facility] = await selectEntities(
-    reader,
-    'facilities',
-    'SELECT * FROM facilities',
-  );
+  const facility = await findFacility(reader);
   if (!facility) {
     return new Map();
   }
