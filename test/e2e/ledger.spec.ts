@@ -1,5 +1,5 @@
 import {formatLocalDate} from '../../src/domain/dateFormatting';
-import {addDays, DEFAULT_TIME_ZONE, getLocalDate} from '../../src/domain/dates';
+import {addDays, getLocalDate} from '../../src/domain/dates';
 import {
   addDebtor,
   getBalance,
@@ -70,8 +70,11 @@ test.describe('for a customer who owes 1,000.00', () => {
     );
   });
 
-  test('a payment dated yesterday precedes today’s charge', async ({page}) => {
-    const today = getLocalDate(Date.now(), DEFAULT_TIME_ZONE);
+  test('a payment dated yesterday precedes today’s charge', async ({
+    page,
+    timeZone,
+  }) => {
+    const today = getLocalDate(Date.now(), timeZone);
     await getButton(page, 'Record payment').click();
     await getField(page, 'Amount').fill('600');
     await getButton(page, 'Date: Today').click();

@@ -1,14 +1,11 @@
 import type {BackgroundTasks} from '../../src/types/platform';
 
 export class FakeBackgroundTasks implements BackgroundTasks {
-  /** False when the user has turned background refresh off. */
-  isAllowed = true;
-
   private task: (() => Promise<void>) | null = null;
 
   async schedulePeriodicTask(task: () => Promise<void>): Promise<boolean> {
-    this.task = this.isAllowed ? task : null;
-    return this.isAllowed;
+    this.task = task;
+    return true;
   }
 
   /** Simulates one background wake. */

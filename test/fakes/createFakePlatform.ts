@@ -4,7 +4,6 @@ import {FakeBackgroundTasks} from './FakeBackgroundTasks';
 import {FakeCamera} from './FakeCamera';
 import {FakeDevice} from './FakeDevice';
 import {FakeExternalApps} from './FakeExternalApps';
-import {FakeGallery} from './FakeGallery';
 import {FakeKeyValueStorage} from './FakeKeyValueStorage';
 import {FakeNetwork} from './FakeNetwork';
 import {FakeNotifications} from './FakeNotifications';
@@ -14,6 +13,7 @@ import {loopbackTransport} from './loopbackTransport';
 import {FakeBluetoothClient} from './printer/FakeBluetoothClient';
 import {FakePrinter} from './printer/FakePrinter';
 import {FakeTcpClient} from './printer/FakeTcpClient';
+import {SAMPLE_PHOTO_URI} from './samplePhoto';
 
 export type FakePlatform = ReturnType<typeof createDefaultFakes>;
 
@@ -31,7 +31,7 @@ function createDefaultFakes() {
     externalApps: new FakeExternalApps(),
     photoFiles: new FakePhotoFiles(network),
     camera: new FakeCamera(),
-    gallery: new FakeGallery(),
+    gallery: {pickPhotos: async () => [SAMPLE_PHOTO_URI]},
     notifications: new FakeNotifications(),
     backgroundTasks: new FakeBackgroundTasks(),
     tcp: new FakeTcpClient(printer),

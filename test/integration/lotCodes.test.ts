@@ -1,5 +1,14 @@
 import {createScenario} from './scenario';
 
+// On a busy machine, a push could otherwise outlast the 2 s that New Lot waits for its code.
+beforeEach(() => {
+  jest.useFakeTimers({doNotFake: ['Date', 'nextTick', 'setImmediate']});
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
 test('a lot taken in online gets the plain code L-0001', async () => {
   const {owner, customer} = await createScenario();
 
@@ -65,9 +74,10 @@ test('a push that hangs leaves the suffixed code after the timeout', async () =>
   const {owner, customer} = await createScenario();
   owner.platform.network.interceptRequest = () => new Promise(() => {});
 
-  const lot = await owner.takeInLot(customer.id);
+  const pendingLot = owner.takeInLot(customer.id);
+  await jest.advanceTimersByTimeAsync(2000);
 
-  expect(lot.code).toBe('L-0001-B');
+  expect((await pendingLot).code).toBe('L-0001-B');
 });
 
 test('a lot whose push finds the session expired is still reported as saved', async () => {

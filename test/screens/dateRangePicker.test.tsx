@@ -5,6 +5,7 @@ import {parseLocalTime} from '../support/entityBuilders';
 import {renderInFacility} from './support/render';
 import {pressButton, pressControl} from './support/userActions';
 
+// The clock of the screen tests starts on 8 January 2027.
 function RangeView() {
   const state = useDateRange('today');
   return (
@@ -14,8 +15,6 @@ function RangeView() {
     </>
   );
 }
-
-beforeEach(() => jest.setSystemTime(parseLocalTime('2027-01-08 18:00')));
 
 test('a custom range accepts its days in either order', async () => {
   await renderInFacility(<RangeView />);

@@ -7,8 +7,8 @@ import {
   buildPayment,
   buildReversal,
   CUSTOMER_ID,
+  type SyncedRows,
 } from '../support/entityBuilders';
-import type {SyncedRows} from '../support/offlineDevice';
 import {renderSignedInApp} from './support/render';
 import {
   fillField,

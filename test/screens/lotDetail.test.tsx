@@ -9,8 +9,8 @@ import {
   buildStageEvent,
   CUSTOMER_ID,
   LOT_ID,
+  type SyncedRows,
 } from '../support/entityBuilders';
-import type {SyncedRows} from '../support/offlineDevice';
 import {renderSignedInApp} from './support/render';
 import {fillField, pressButton} from './support/userActions';
 

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {buildLedgerEntry} from '../support/entityBuilders';
 import {renderSignedInApp} from './support/render';
 import {
@@ -44,6 +44,22 @@ test('turning off the last channel warns that customers get no messages', async 
   expect(
     await screen.findByText(/Customers get no messages/),
   ).toBeOnTheScreen();
+});
+
+test('a channel without a gateway has no switch', async () => {
+  const {database} = (await openSettings()).workspace;
+
+  await act(async () => {
+    await database.runTransaction(transaction =>
+      transaction.executeSql('UPDATE syncMetadata SET availableChannels = ?', [
+        '["push","sms"]',
+      ]),
+    );
+    database.changes.emit();
+  });
+
+  expect(await screen.findByText(/^Not set up/)).toBeOnTheScreen();
+  expect(screen.queryByRole('switch', {name: /WhatsApp/})).toBeNull();
 });
 
 test('a template with an unknown variable names it and is not saved', async () => {

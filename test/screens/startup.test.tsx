@@ -2,7 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import {Text} from '../../src/components';
 import {RootErrorBoundary} from '../../src/components/RootErrorBoundary';
 import {createSignedInPlatform} from '../support/offlineDevice';
-import {renderApp, renderComponent} from './support/render';
+import {renderApp, renderComponent, renderSignedInApp} from './support/render';
 import {buildErrorResponse, stubServer} from './support/stubServer';
 import {pressButton} from './support/userActions';
 
@@ -40,6 +40,17 @@ test('the first sync names a server failure', async () => {
   expect(
     await screen.findByText(/The server is not available/),
   ).toBeOnTheScreen();
+});
+
+test('the app schedules a sync for background wakes', async () => {
+  const {network, backgroundTasks} = (await renderSignedInApp()).platform;
+  const previousCount = network.requests.length;
+
+  await act(() => backgroundTasks.runScheduledTask());
+
+  expect(network.requests.slice(previousCount)).toMatchObject([
+    {url: '/sync/pull'},
+  ]);
 });
 
 describe('a database that failed to open at first', () => {

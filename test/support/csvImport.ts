@@ -2,7 +2,7 @@ import {importCustomers} from '../../src/services/csv/importCustomers';
 import {previewCustomerImport} from '../../src/services/csv/importPreview';
 import type {TestDevice} from './TestDevice';
 
-export const CUSTOMER_CSV = [
+const CUSTOMER_CSV = [
   'Name,Phone,Opening balance',
   'Ravi T.,9000000163,1250',
   'സാജു മാത്യു,9000000175,-500',

@@ -1,7 +1,10 @@
 // The defaults describe one facility, whose member Biju took in 250 kg from Ravi T. at 4.00 a kg.
 import {randomUUID} from 'node:crypto';
+import {LEDGER_ENTRY_DEFAULTS} from '../../src/services/outbox/projection/applyItem';
+import type {SyncTable} from '../../src/types/api';
 import type {
   Customer,
+  EntitiesByTable,
   Facility,
   HeldPayment,
   LedgerEntry,
@@ -11,6 +14,8 @@ import type {
   StageEvent,
   SyncedEntity,
 } from '../../src/types/entities';
+
+export type SyncedRows = {[Table in SyncTable]?: EntitiesByTable[Table][]};
 
 export const TIME_ZONE = 'Asia/Kolkata';
 export const FACILITY_ID = '00000000-0000-4000-8000-000000000001';
@@ -125,20 +130,11 @@ export function buildLedgerEntry(
   overrides: Partial<LedgerEntry> = {},
 ): LedgerEntry {
   return {
+    ...LEDGER_ENTRY_DEFAULTS,
     ...createIdentity(),
     customerId: CUSTOMER_ID,
     kind: 'charge',
     amountMinor: 100_000,
-    method: null,
-    reason: null,
-    note: null,
-    reversedEntryId: null,
-    reversalCause: null,
-    isOpeningBalance: false,
-    lotId: null,
-    lotCode: null,
-    rawGrams: null,
-    rateMinor: null,
     at: DEFAULT_TIME,
     byMemberId: MEMBER_ID,
     ...overrides,

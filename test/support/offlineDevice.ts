@@ -2,7 +2,7 @@ import {buildSaveStatements} from '../../src/services/database/entityTables';
 import {openMembershipDatabase} from '../../src/services/session/membershipDatabase';
 import {saveSession} from '../../src/services/session/sessionStorage';
 import type {SyncTable} from '../../src/types/api';
-import type {EntitiesByTable, Role} from '../../src/types/entities';
+import type {Role} from '../../src/types/entities';
 import {createFakePlatform} from '../fakes/createFakePlatform';
 import {TestDevice} from './TestDevice';
 import {
@@ -11,9 +11,8 @@ import {
   CUSTOMER_ID,
   FACILITY_ID,
   MEMBER_ID,
+  type SyncedRows,
 } from './entityBuilders';
-
-export type SyncedRows = {[Table in SyncTable]?: EntitiesByTable[Table][]};
 
 /** Returns an offline platform on which a member has signed in and synced `rows`. */
 export async function createSignedInPlatform(

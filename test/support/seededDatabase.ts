@@ -7,10 +7,8 @@ import type {
   PageRequest,
 } from '../../src/services/database/queries/paging';
 import type {SyncTable} from '../../src/types/api';
-import type {EntitiesByTable} from '../../src/types/entities';
 import {FakeSqliteDriver} from '../fakes/FakeSqliteDriver';
-
-type SeedEntities = {[Table in SyncTable]?: EntitiesByTable[Table][]};
+import type {SyncedRows} from './entityBuilders';
 
 const openDatabases: Database[] = [];
 
@@ -20,7 +18,7 @@ afterEach(() =>
 
 /** Opens a migrated database with Android 7's dialect. It is closed after the test. */
 export async function createSeededDatabase(
-  entities: SeedEntities = {},
+  entities: SyncedRows = {},
 ): Promise<Database> {
   const database = new Database(
     await new FakeSqliteDriver().openDatabase('test.db'),

@@ -9,10 +9,13 @@ export async function selectServerRows(
   server: ServerProcess,
   statements: string[],
 ): Promise<Record<string, string | number | null>[][]> {
-  const databaseName = server.getOutput().match(/^Database: (\w+)/m)![1]!;
   const {stdout} = await promisify(execFile)(
     findPythonExecutable(),
-    [path.join(__dirname, 'select_rows.py'), databaseName, ...statements],
+    [
+      path.join(__dirname, 'select_rows.py'),
+      server.databaseName,
+      ...statements,
+    ],
     getPythonOptions(),
   );
   return JSON.parse(stdout);

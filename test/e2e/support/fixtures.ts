@@ -7,8 +7,12 @@ import {listTestLogins} from '../../support/devServer';
 import type {TestLogin} from '../../support/devServer';
 import {Device} from './Device';
 
+const INDIA_MIDNIGHT_UTC_HOUR = 18;
+
 interface Fixtures {
   serverUrl: string;
+  /** India's, except around its midnight, so that the facility's day cannot end during a test. */
+  timeZone: string;
   /** A new, empty facility. */
   facility: TestFacility;
   /** The logins of the sample facility. All tests share it, so they must not change it. */
@@ -37,8 +41,14 @@ async function provideDevice(
 export const test = baseTest.extend<Fixtures>({
   serverUrl: process.env.E2E_SERVER_URL!,
 
-  facility: async ({serverUrl}, provide) =>
-    provide(await createFacility(serverUrl)),
+  timeZone: ({}, provide) =>
+    provide(
+      new Date().getUTCHours() === INDIA_MIDNIGHT_UTC_HOUR
+        ? 'Asia/Jakarta'
+        : 'Asia/Kolkata',
+    ),
+  facility: async ({serverUrl, timeZone}, provide) =>
+    provide(await createFacility(serverUrl, {timeZone})),
 
   async sampleLogins({serverUrl}, provide) {
     const logins = await listTestLogins(serverUrl);

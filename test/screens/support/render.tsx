@@ -9,15 +9,16 @@ import {getSessionManager} from '../../../src/services/session/SessionManager';
 import type {Role} from '../../../src/types/entities';
 import {createFakePlatform} from '../../fakes/createFakePlatform';
 import {TestDevice} from '../../support/TestDevice';
+import {parseLocalTime, type SyncedRows} from '../../support/entityBuilders';
 import {
   createSignedInPlatform,
   openOfflineDevice,
-  type SyncedRows,
 } from '../../support/offlineDevice';
 
-// `findBy` and `waitFor` advance this clock, so no result depends on the machine's speed.
+// `findBy` and `waitFor` advance this clock, so no result depends on the date or the machine's speed.
 beforeEach(() => {
   jest.useFakeTimers({
+    now: parseLocalTime('2027-01-08 18:00'),
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   });
 });

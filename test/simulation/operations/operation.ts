@@ -12,7 +12,7 @@ export interface Operation {
 }
 
 /** The device's screens would not offer the operation now. */
-export class NotApplicableError extends Error {}
+class NotApplicableError extends Error {}
 
 export function requireApplicable<Value>(value: Value): NonNullable<Value> {
   if (!value) {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {toPrintableText} from '../../../src/services/printing/printableText';
+import {PROPERTY_OPTIONS} from '../../support/properties';
 
 describe('toPrintableText', () => {
   it.each([
@@ -56,7 +57,7 @@ describe('toPrintableText', () => {
       fc.property(fc.string({unit: 'binary'}), text => {
         expect(toPrintableText(text)).toMatch(/^[ -~]*$/);
       }),
-      {seed: 1},
+      PROPERTY_OPTIONS,
     );
   });
 });
