@@ -1,6 +1,6 @@
 import {expectAccessibleControls} from './support/accessibility';
 import {expect, test} from './support/fixtures';
-import {fillNewLot, getLotRow, openLot} from './support/lotActions';
+import {addAndOpenLot, fillNewLot, getLotRow} from './support/lotActions';
 import {getButton} from './support/pageActions';
 
 test('the drawer screens have accessible controls', async ({
@@ -42,11 +42,7 @@ test('a lot and its pickup sheet have accessible controls', async ({
   device,
   facility,
 }) => {
-  await openLot(
-    device,
-    facility.owner,
-    await facility.addLot({stage: 'ready'}),
-  );
+  await addAndOpenLot(device, facility, {stage: 'ready'});
 
   await getButton(page, 'Advance stage').click();
   await getButton(page, 'Full amount').click();

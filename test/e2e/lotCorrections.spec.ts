@@ -1,5 +1,9 @@
 import {expect, test} from './support/fixtures';
-import {getTimeline, listServerAmounts, openLot} from './support/lotActions';
+import {
+  addAndOpenLot,
+  getTimeline,
+  listServerAmounts,
+} from './support/lotActions';
 import {chooseOption, getButton, getFigure} from './support/pageActions';
 
 test('a corrected raw weight reverses and replaces the charge', async ({
@@ -7,11 +11,7 @@ test('a corrected raw weight reverses and replaces the charge', async ({
   device,
   facility,
 }) => {
-  await openLot(
-    device,
-    facility.owner,
-    await facility.addLot({stage: 'dried'}),
-  );
+  await addAndOpenLot(device, facility, {stage: 'dried'});
 
   await chooseOption(page, 'Edit');
   await page.getByLabel('Raw weight').fill('205');
@@ -29,11 +29,7 @@ test('Edit moves a lot to another customer', async ({
   facility,
 }) => {
   await facility.addCustomer({name: 'Mercy Joseph'});
-  await openLot(
-    device,
-    facility.owner,
-    await facility.addLot({stage: 'dried'}),
-  );
+  await addAndOpenLot(device, facility, {stage: 'dried'});
 
   await chooseOption(page, 'Edit');
   await getButton(page, 'Customer: Ravi T.').click();
@@ -53,8 +49,7 @@ test('a note edit keeps a weight that another device corrected meanwhile', async
   device,
   facility,
 }) => {
-  const lot = await facility.addLot();
-  await openLot(device, facility.owner, lot);
+  const lot = await addAndOpenLot(device, facility);
   await chooseOption(page, 'Edit');
   await page.getByLabel('Grade note').fill('Bold');
   await facility.upsertRow('lots', {rawKg: '205'}, lot.id);
@@ -71,8 +66,7 @@ test('an untouched field of Edit follows another device’s correction', async (
   device,
   facility,
 }) => {
-  const lot = await facility.addLot({stage: 'dried'});
-  await openLot(device, facility.owner, lot);
+  const lot = await addAndOpenLot(device, facility, {stage: 'dried'});
   await chooseOption(page, 'Edit');
   await page.getByLabel('Grade note').fill('Bold');
 
@@ -87,8 +81,7 @@ test('Edit still asks before discarding after another device’s correction', as
   device,
   facility,
 }) => {
-  const lot = await facility.addLot();
-  await openLot(device, facility.owner, lot);
+  const lot = await addAndOpenLot(device, facility);
   await chooseOption(page, 'Edit');
   await page.getByLabel('Grade note').fill('Bold');
   await facility.upsertRow('lots', {rawKg: '205'}, lot.id);
@@ -104,11 +97,7 @@ test('a step back shows its reason on the timeline', async ({
   device,
   facility,
 }) => {
-  await openLot(
-    device,
-    facility.owner,
-    await facility.addLot({stage: 'dried'}),
-  );
+  await addAndOpenLot(device, facility, {stage: 'dried'});
 
   await chooseOption(page, 'Step back one stage');
   await page.getByLabel('Reason').fill('Still damp');
@@ -124,11 +113,7 @@ test('the owner waives the charge of a cancelled lot', async ({
   device,
   facility,
 }) => {
-  await openLot(
-    device,
-    facility.owner,
-    await facility.addLot({stage: 'dried'}),
-  );
+  await addAndOpenLot(device, facility, {stage: 'dried'});
 
   await chooseOption(page, 'Cancel lot');
   await page.getByRole('switch', {name: 'Waive the charge'}).click();
@@ -141,7 +126,7 @@ test('the owner waives the charge of a cancelled lot', async ({
 });
 
 test('the owner deletes an uncharged lot', async ({page, device, facility}) => {
-  await openLot(device, facility.owner, await facility.addLot());
+  await addAndOpenLot(device, facility);
 
   await chooseOption(page, 'Delete');
   await getButton(page, 'Delete lot').click();

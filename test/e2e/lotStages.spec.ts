@@ -1,5 +1,6 @@
 import {expect, test} from './support/fixtures';
 import {
+  addAndOpenLot,
   advanceLot,
   getLotRow,
   getTimeline,
@@ -14,7 +15,7 @@ test('acceptance 3: 52 kg dried from 250 kg gives 4.81 and a charge of 1,000.00'
   device,
   facility,
 }) => {
-  await openLot(device, facility.owner, await facility.addLot());
+  await addAndOpenLot(device, facility);
 
   await advanceLot(page, 'Drying');
   await advanceLot(page, 'Dried', '52');
@@ -30,8 +31,7 @@ test('acceptance 4: a dry weight of 260 kg is refused and nothing is saved', asy
   device,
   facility,
 }) => {
-  const lot = await facility.addLot({stage: 'drying'});
-  await openLot(device, facility.owner, lot);
+  const lot = await addAndOpenLot(device, facility, {stage: 'drying'});
 
   await submitAdvance(page, 'Dried', '260');
 
@@ -47,11 +47,7 @@ test('acceptance 7: a Dried lot is offered only Ready', async ({
   device,
   facility,
 }) => {
-  await openLot(
-    device,
-    facility.owner,
-    await facility.addLot({stage: 'dried'}),
-  );
+  await addAndOpenLot(device, facility, {stage: 'dried'});
 
   await getButton(page, 'Advance stage').click();
 
@@ -67,11 +63,7 @@ test('an unusually low dry weight is saved after a warning', async ({
   device,
   facility,
 }) => {
-  await openLot(
-    device,
-    facility.owner,
-    await facility.addLot({stage: 'drying'}),
-  );
+  await addAndOpenLot(device, facility, {stage: 'drying'});
 
   await submitAdvance(page, 'Dried', '24.9');
   await expect(page.getByText('less than a tenth')).toBeVisible();
@@ -85,11 +77,7 @@ test('Log weight updates the ratio and keeps the stage', async ({
   device,
   facility,
 }) => {
-  await openLot(
-    device,
-    facility.owner,
-    await facility.addLot({stage: 'drying'}),
-  );
+  await addAndOpenLot(device, facility, {stage: 'drying'});
 
   await getButton(page, 'Log weight').click();
   await page.getByLabel('Weight', {exact: true}).fill('125');
@@ -136,8 +124,7 @@ test('an open sheet refuses a stage that another device has entered', async ({
   device,
   facility,
 }) => {
-  const lot = await facility.addLot();
-  await openLot(device, facility.owner, lot);
+  const lot = await addAndOpenLot(device, facility);
   await getButton(page, 'Advance stage').click();
   await expect(getButton(page, 'Mark as Drying')).toBeVisible();
   await facility.addStageEvent(lot, {stage: 'drying'});
@@ -153,8 +140,7 @@ test('two offline devices that mark a lot Dried give one charge', async ({
   secondDevice,
   facility,
 }) => {
-  const lot = await facility.addLot({stage: 'drying'});
-  await openLot(device, facility.owner, lot);
+  const lot = await addAndOpenLot(device, facility, {stage: 'drying'});
   await openLot(secondDevice, await facility.addStaff(), lot);
   for (const offlineDevice of [device, secondDevice]) {
     await offlineDevice.setAirplaneMode(true);

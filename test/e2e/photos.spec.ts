@@ -1,6 +1,6 @@
 import {expect, test} from './support/fixtures';
 import {fillNewLot, getLotRow, openLot, takeInLot} from './support/lotActions';
-import {getButton} from './support/pageActions';
+import {closeSheet, getButton} from './support/pageActions';
 import {
   addFailingPhoto,
   getPhotoTiles,
@@ -29,9 +29,11 @@ test.describe('taking in a lot', () => {
 
     await device.setAirplaneMode(false);
 
-    await expect(page.getByText('waiting to sync')).toBeHidden({
+    await device.openDrawer();
+    await expect(page.getByText('Everything is synced')).toBeVisible({
       timeout: 60_000,
     });
+    await closeSheet(page);
     await getLotRow(page, 'Ravi T.').click();
     await expect(getButton(page, 'Photo 1, uploaded')).toBeVisible();
   });

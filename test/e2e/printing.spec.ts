@@ -1,4 +1,5 @@
 import {WIFI_PRINTER} from '../support/printers';
+import {getPastDate} from './support/customerActions';
 import {expect, test} from './support/fixtures';
 import {getLotRow} from './support/lotActions';
 import {chooseOption} from './support/pageActions';
@@ -83,8 +84,7 @@ test('prints the statement for the chosen dates', async ({
   device,
   facility,
 }) => {
-  const threeDaysAgo = new Date(Date.now() - 3 * 24 * 60 * 60 * 1000);
-  await facility.addLot({stage: 'dried', at: threeDaysAgo});
+  await facility.addLot({stage: 'dried', at: getPastDate(3)});
   await savePrinters(device, WIFI_PRINTER);
   await device.signIn(facility.owner);
   await openStatementSheet(device);

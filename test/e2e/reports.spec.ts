@@ -1,12 +1,7 @@
 import {getPastDate} from './support/customerActions';
 import {expect, test} from './support/fixtures';
-import {selectPastMonths} from './support/ownerActions';
+import {openOwnerScreen, selectPastMonths} from './support/ownerActions';
 import {getButton, getFigure} from './support/pageActions';
-
-async function openReports(device, facility) {
-  await device.signIn(facility.owner);
-  await device.openDrawerItem('Reports');
-}
 
 test('Reports shows every figure while offline', async ({
   page,
@@ -58,7 +53,7 @@ test('30 days includes a lot that 7 days leaves out', async ({
   facility,
 }) => {
   await facility.addLot({at: getPastDate(10)});
-  await openReports(device, facility);
+  await openOwnerScreen(device, facility, 'Reports');
   await expect(page.getByText('No lots received in this period')).toBeVisible();
 
   await page.getByRole('radio', {name: '30 days'}).click();
@@ -72,7 +67,7 @@ test('a custom range of half a year has a bar for each month', async ({
   facility,
 }) => {
   await facility.addLot();
-  await openReports(device, facility);
+  await openOwnerScreen(device, facility, 'Reports');
 
   await selectPastMonths(page, 6);
 
@@ -86,7 +81,7 @@ test('a tap on a narrow bar shows its date and count', async ({
   facility,
 }) => {
   await facility.addLot({at: getPastDate(10)});
-  await openReports(device, facility);
+  await openOwnerScreen(device, facility, 'Reports');
   await page.getByRole('radio', {name: '30 days'}).click();
   const bar = page.getByRole('img', {name: ': 1 lot'});
   const {x, y, width, height} = await bar.boundingBox();
@@ -100,7 +95,7 @@ test('a tap on a narrow bar shows its date and count', async ({
 
 test('a top customer opens that customer', async ({page, device, facility}) => {
   await facility.addLot();
-  await openReports(device, facility);
+  await openOwnerScreen(device, facility, 'Reports');
 
   await getButton(page, 'Ravi T. 250 kg').click();
 

@@ -1,12 +1,7 @@
 import {listGatewayMessages} from '../support/devServer';
 import {expect, test} from './support/fixtures';
-import {submitSetting} from './support/ownerActions';
+import {openOwnerScreen, submitSetting} from './support/ownerActions';
 import {getButton, waitForSheetsToClose} from './support/pageActions';
-
-async function openSettings(device, facility) {
-  await device.signIn(facility.owner);
-  await device.openDrawerItem('Settings');
-}
 
 function pollServerFacility(facility) {
   return expect.poll(
@@ -16,7 +11,7 @@ function pollServerFacility(facility) {
 }
 
 test('edited settings reach the server', async ({page, device, facility}) => {
-  await openSettings(device, facility);
+  await openOwnerScreen(device, facility, 'Settings');
 
   await submitSetting(page, 'Facility name', 'Hill Top Dryers');
   await submitSetting(page, 'Place', 'Kumily');
@@ -47,7 +42,7 @@ test('an offline edit keeps a rate that another phone set meanwhile', async ({
   device,
   facility,
 }) => {
-  await openSettings(device, facility);
+  await openOwnerScreen(device, facility, 'Settings');
   await device.setAirplaneMode(true);
   await facility.updateSettings({ratePerKg: '5.00'});
 
@@ -68,7 +63,7 @@ test('a customer receives the owner’s own message', async ({
   serverUrl,
 }) => {
   const customer = await facility.addCustomer();
-  await openSettings(device, facility);
+  await openOwnerScreen(device, facility, 'Settings');
   await getButton(page, 'Received Standard text').click();
   await page.getByRole('textbox', {name: 'Message text'}).fill('We have ');
   await getButton(page, 'Add Lot code').click();
@@ -88,7 +83,7 @@ test('variables are inserted at the caret and shown in the preview', async ({
   device,
   facility,
 }) => {
-  await openSettings(device, facility);
+  await openOwnerScreen(device, facility, 'Settings');
   await getButton(page, 'Ready Standard text').click();
   await page.getByRole('textbox', {name: 'Message text'}).fill(' is ready');
   await page.keyboard.press('Home');
@@ -105,7 +100,7 @@ test('Reset returns a message to the default text', async ({
   facility,
 }) => {
   await facility.updateSettings({templates: {ready: 'Come now', dried: 'Dry'}});
-  await openSettings(device, facility);
+  await openOwnerScreen(device, facility, 'Settings');
   await page.getByRole('button', {name: 'Come now'}).click();
 
   await getButton(page, 'Reset text').click();

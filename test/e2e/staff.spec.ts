@@ -1,13 +1,12 @@
 import {generatePhone} from '../support/TestFacility';
 import {verifyPhone} from './support/accountActions';
 import {expect, test} from './support/fixtures';
-import {chooseMemberOption, submitInvite} from './support/ownerActions';
+import {
+  chooseMemberOption,
+  openOwnerScreen,
+  submitInvite,
+} from './support/ownerActions';
 import {getButton} from './support/pageActions';
-
-async function openStaff(device, facility) {
-  await device.signIn(facility.owner);
-  await device.openDrawerItem('Staff');
-}
 
 test('an invited number is linked at its first sign-in', async ({
   page,
@@ -18,7 +17,7 @@ test('an invited number is linked at its first sign-in', async ({
 }) => {
   const phone = generatePhone();
   const row = page.getByRole('button', {name: 'Biju Staff'});
-  await openStaff(device, facility);
+  await openOwnerScreen(device, facility, 'Staff');
   await submitInvite(page, 'Biju', phone);
   await expect(row).toContainText('Has not signed in yet');
 
@@ -36,7 +35,7 @@ test('a removed member’s phone says so', async ({
   facility,
 }) => {
   await secondDevice.signIn(await facility.addStaff());
-  await openStaff(device, facility);
+  await openOwnerScreen(device, facility, 'Staff');
 
   await chooseMemberOption(page, 'Biju', 'Remove from facility');
   await getButton(page, 'Remove').click();
@@ -53,7 +52,7 @@ test('a lost phone is signed out and its user stays a member', async ({
   facility,
 }) => {
   await secondDevice.signIn(await facility.addStaff());
-  await openStaff(device, facility);
+  await openOwnerScreen(device, facility, 'Staff');
 
   await chooseMemberOption(page, 'Biju', 'Sign out a lost phone');
   await getButton(page, 'Sign out').click();
@@ -66,7 +65,7 @@ test('a lost phone is signed out and its user stays a member', async ({
 
 test('a member can be made an owner', async ({page, device, facility}) => {
   await facility.addStaff();
-  await openStaff(device, facility);
+  await openOwnerScreen(device, facility, 'Staff');
 
   await chooseMemberOption(page, 'Biju', 'Edit name or role');
   await page.getByRole('radio', {name: 'Owner'}).click();
@@ -76,7 +75,7 @@ test('a member can be made an owner', async ({page, device, facility}) => {
 });
 
 test('the only owner cannot become staff', async ({page, device, facility}) => {
-  await openStaff(device, facility);
+  await openOwnerScreen(device, facility, 'Staff');
 
   await chooseMemberOption(page, 'Latha (you)', 'Edit name or role');
   await page.getByRole('radio', {name: 'Staff'}).click();
@@ -94,7 +93,7 @@ test('an owner who becomes staff returns to Lots', async ({
   facility,
 }) => {
   await secondDevice.signIn(await facility.addStaff({role: 'owner'}));
-  await openStaff(device, facility);
+  await openOwnerScreen(device, facility, 'Staff');
 
   await chooseMemberOption(page, 'Latha (you)', 'Edit name or role');
   await page.getByRole('radio', {name: 'Staff'}).click();

@@ -4,7 +4,7 @@ import {
   cancelLot,
   rollBackLot,
 } from '../../src/services/repositories/stageEventRepository';
-import {createScenario} from './scenario';
+import {createScenario} from './support/scenario';
 
 /** Returns the ledger's amounts as predicted offline, and as the server then wrote them. */
 async function listAmountsAroundSync(device) {

@@ -10,7 +10,7 @@ import {
 } from '../../src/services/repositories/ledgerRepository';
 import {updateLot} from '../../src/services/repositories/lotRepository';
 import {prepareReplay} from '../../src/services/sync/resetLocalData';
-import {createScenario} from './scenario';
+import {createScenario} from './support/scenario';
 
 async function createRejectedEdit() {
   const {owner, facility, lot} = await createScenario({stage: 'drying'});

@@ -5,7 +5,7 @@ import {
 import {openDevice} from '../support/TestDevice';
 import {createFacility} from '../support/TestFacility';
 import {importCsv} from '../support/csvImport';
-import {serverUrl} from './scenario';
+import {serverUrl} from './support/scenario';
 
 async function openTwoOwnerDevices() {
   const {owner} = await createFacility(serverUrl);

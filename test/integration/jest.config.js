@@ -3,6 +3,6 @@ module.exports = {
   roots: ['<rootDir>/test/integration'],
   testEnvironment: 'node',
   testTimeout: 60_000,
-  globalSetup: '<rootDir>/test/integration/globalSetup.ts',
-  globalTeardown: '<rootDir>/test/integration/globalTeardown.ts',
+  globalSetup: '<rootDir>/test/integration/support/globalSetup.ts',
+  globalTeardown: '<rootDir>/test/integration/support/globalTeardown.ts',
 };

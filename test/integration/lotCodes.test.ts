@@ -1,4 +1,4 @@
-import {createScenario} from './scenario';
+import {createScenario} from './support/scenario';
 
 // On a busy machine, a push could otherwise outlast the 2 s that New Lot waits for its code.
 beforeEach(() => {

@@ -1,4 +1,4 @@
-import {createScenario} from './scenario';
+import {createScenario} from './support/scenario';
 
 const TEMPORARY_FAULTS = [
   {name: 'a lost request', interception: 'dropRequest'},

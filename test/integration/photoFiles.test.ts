@@ -1,6 +1,6 @@
 import {openDevice} from '../support/TestDevice';
 import {waitUntil} from '../support/waitUntil';
-import {createScenario, serverUrl} from './scenario';
+import {createScenario, serverUrl} from './support/scenario';
 
 let facility, customer, lot, owner, openStaffDevice, photoId;
 

@@ -3,7 +3,7 @@ import {deletePhoto} from '../../src/services/photos/photoRepository';
 import {deleteLot} from '../../src/services/repositories/lotRepository';
 import {runBackgroundSync} from '../../src/services/session/backgroundSync';
 import {prepareReplay} from '../../src/services/sync/resetLocalData';
-import {createScenario} from './scenario';
+import {createScenario} from './support/scenario';
 
 let facility, customer, lot, owner, photoId;
 

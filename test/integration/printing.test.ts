@@ -59,7 +59,7 @@ describe.each(['TCP', 'BLE'])('a 200-line statement over %s', transport => {
         printer.answersStatusRequests = answersStatusRequests;
       });
 
-      it('arrives whole', async () => {
+      test('arrives whole', async () => {
         await printStatement();
 
         const [{text, isCut}] = await listPrintouts();
@@ -67,7 +67,7 @@ describe.each(['TCP', 'BLE'])('a 200-line statement over %s', transport => {
         expect(isCut).toBe(true);
       });
 
-      it('fails when the printer disconnects mid-job', async () => {
+      test('fails when the printer disconnects mid-job', async () => {
         printer.mode = 'disconnectsMidJob';
 
         await expect(printStatement()).rejects.toMatchObject({
@@ -77,14 +77,14 @@ describe.each(['TCP', 'BLE'])('a 200-line statement over %s', transport => {
     },
   );
 
-  it('has a readable QR code', async () => {
+  test('has a readable QR code', async () => {
     await printStatement();
 
     const [printout] = await listPrintouts();
     expect(scanQrCode(printout)).toContain('&am=200000.00&');
   });
 
-  it('fails when the printer is unreachable', async () => {
+  test('fails when the printer is unreachable', async () => {
     printer.mode = 'unreachable';
 
     await expect(printStatement()).rejects.toMatchObject({
@@ -92,7 +92,7 @@ describe.each(['TCP', 'BLE'])('a 200-line statement over %s', transport => {
     });
   });
 
-  it.each(['outOfPaper', 'runsOutOfPaperMidJob'])(
+  test.each(['outOfPaper', 'runsOutOfPaperMidJob'])(
     'is not reported as printed in mode %s',
     async mode => {
       printer.mode = mode;
@@ -103,7 +103,7 @@ describe.each(['TCP', 'BLE'])('a 200-line statement over %s', transport => {
     },
   );
 
-  it('prints again after the printer has dropped idle connections', async () => {
+  test('prints again after the printer has dropped idle connections', async () => {
     await printStatement();
     printer.disconnectPeer();
 

@@ -2,7 +2,7 @@ import {runBackgroundSync} from '../../src/services/session/backgroundSync';
 import {openDevice} from '../support/TestDevice';
 import {createFacility} from '../support/TestFacility';
 import {waitUntil} from '../support/waitUntil';
-import {serverUrl} from './scenario';
+import {serverUrl} from './support/scenario';
 
 let facility, customer, device, notifications;
 

@@ -7,7 +7,7 @@ import {createFacility} from '../support/TestFacility';
 import {listGatewayMessages} from '../support/devServer';
 import {startServer} from '../support/serverProcess';
 import {waitUntil} from '../support/waitUntil';
-import {createBackup, restoreBackup} from './backup';
+import {createBackup, restoreBackup} from './support/backup';
 
 const SET_UP_TIMEOUT_MS = 300_000;
 const SYNC_ORDERS = [

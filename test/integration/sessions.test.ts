@@ -5,7 +5,7 @@ import {createFakePlatform} from '../fakes/createFakePlatform';
 import {TestDevice} from '../support/TestDevice';
 import {createFacility} from '../support/TestFacility';
 import {waitUntil} from '../support/waitUntil';
-import {createScenario, serverUrl} from './scenario';
+import {createScenario, serverUrl} from './support/scenario';
 
 async function syncUntilSignedOut(device) {
   await device.workspace.sync.requestSync();

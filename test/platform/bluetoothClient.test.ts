@@ -85,13 +85,13 @@ beforeEach(() => {
 });
 
 describe('Bluetooth access', () => {
-  it('creates no native client before the first use', () => {
+  test('creates no native client before the first use', () => {
     createBluetoothClient();
 
     expect(nativeModule.createClient).not.toHaveBeenCalled();
   });
 
-  it.each([
+  test.each([
     ['PoweredOn', 'available'],
     ['PoweredOff', 'poweredOff'],
     ['Unauthorized', 'denied'],
@@ -102,7 +102,7 @@ describe('Bluetooth access', () => {
     expect(await createBluetoothClient().requestAccess()).toBe(expected);
   });
 
-  it('waits for the answer to the iOS prompt', async () => {
+  test('waits for the answer to the iOS prompt', async () => {
     nativeModule.state.mockResolvedValue('Unknown');
     const availability = createBluetoothClient().requestAccess();
     await new Promise(setImmediate);
@@ -112,7 +112,7 @@ describe('Bluetooth access', () => {
     expect(await availability).toBe('available');
   });
 
-  it.each([
+  test.each([
     [31, ['BLUETOOTH_SCAN', 'BLUETOOTH_CONNECT']],
     [30, ['ACCESS_FINE_LOCATION']],
   ])('on Android API %i requests %j', async (apiLevel, names) => {
@@ -125,7 +125,7 @@ describe('Bluetooth access', () => {
     );
   });
 
-  it.each(['denied', 'never_ask_again'])(
+  test.each(['denied', 'never_ask_again'])(
     'reports the Android result %s as denied',
     async result => {
       mockAndroid(31, result);
@@ -136,7 +136,7 @@ describe('Bluetooth access', () => {
 });
 
 describe('Bluetooth scan', () => {
-  it('reports a device', () => {
+  test('reports a device', () => {
     const {onDevice} = startScan();
 
     DeviceEventEmitter.emit('ScanEvent', [null, DEVICE]);
@@ -144,7 +144,7 @@ describe('Bluetooth scan', () => {
     expect(onDevice).toHaveBeenCalledWith({id: DEVICE.id, name: 'MTP-58'});
   });
 
-  it.each([
+  test.each([
     ['LocationServicesDisabled', 'locationOff'],
     ['ScanStartFailed', 'scanFailed'],
   ])('reports the error %s as %s', (errorName, expected) => {
@@ -156,7 +156,7 @@ describe('Bluetooth scan', () => {
     expect(onFailure).toHaveBeenCalledWith(expected);
   });
 
-  it('stops the native scan', () => {
+  test('stops the native scan', () => {
     startScan().stopScan();
 
     expect(nativeModule.stopDeviceScan).toHaveBeenCalled();
@@ -164,7 +164,7 @@ describe('Bluetooth scan', () => {
 });
 
 describe('Bluetooth connection', () => {
-  it('connects with a timeout and without an MTU request', async () => {
+  test('connects with a timeout and without an MTU request', async () => {
     await openConnection();
 
     expect(nativeModule.connectToDevice).toHaveBeenCalledWith(DEVICE.id, {
@@ -172,7 +172,7 @@ describe('Bluetooth connection', () => {
     });
   });
 
-  it('rejects when the connect fails', async () => {
+  test('rejects when the connect fails', async () => {
     const errorCode = BleErrorCode.DeviceConnectionFailed;
     nativeModule.connectToDevice.mockRejectedValue(
       createNativeError(errorCode),
@@ -181,13 +181,13 @@ describe('Bluetooth connection', () => {
     await expect(openConnection()).rejects.toMatchObject({errorCode});
   });
 
-  it('returns the negotiated MTU', async () => {
+  test('returns the negotiated MTU', async () => {
     const connection = await openConnection();
 
     expect(await connection.requestMtu(103)).toBe(64);
   });
 
-  it.each([true, false])(
+  test.each([true, false])(
     'writes with response = %s as the characteristic allows',
     async isWritableWithResponse => {
       nativeModule.characteristicsForService.mockResolvedValue([
@@ -206,7 +206,7 @@ describe('Bluetooth connection', () => {
     },
   );
 
-  it('reports a notification as bytes', async () => {
+  test('reports a notification as bytes', async () => {
     const listener = jest.fn();
     (await discoverCharacteristic()).subscribeToData(listener);
     const [, transactionId] = nativeModule.monitorCharacteristic.mock.lastCall;
@@ -220,7 +220,7 @@ describe('Bluetooth connection', () => {
     expect(listener).toHaveBeenCalledWith(Uint8Array.of(0x12));
   });
 
-  it('reports a lost connection', async () => {
+  test('reports a lost connection', async () => {
     const onDisconnect = jest.fn();
     await openConnection(onDisconnect);
 
@@ -229,7 +229,7 @@ describe('Bluetooth connection', () => {
     expect(onDisconnect).toHaveBeenCalledTimes(1);
   });
 
-  it('closes without an error after the device has disconnected', async () => {
+  test('closes without an error after the device has disconnected', async () => {
     const connection = await openConnection();
     nativeModule.cancelDeviceConnection.mockRejectedValue(
       createNativeError(BleErrorCode.DeviceNotConnected),

@@ -48,7 +48,7 @@ beforeEach(() => {
 });
 
 describe('tcpClient', () => {
-  it('passes bytes above 0x7f to the native module unchanged', async () => {
+  test('passes bytes above 0x7f to the native module unchanged', async () => {
     const connection = await openConnection();
 
     const pendingWrite = connection.writeBytes(Uint8Array.of(0x1b, 0xff));
@@ -58,7 +58,7 @@ describe('tcpClient', () => {
     expect(nativeModule.write.mock.lastCall[1]).toBe('G/8=');
   });
 
-  it('rejects a write that the native module fails', async () => {
+  test('rejects a write that the native module fails', async () => {
     const connection = await openConnection();
 
     const pendingWrite = connection.writeBytes(Uint8Array.of(1));
@@ -67,7 +67,7 @@ describe('tcpClient', () => {
     await expect(pendingWrite).rejects.toThrow('Broken pipe');
   });
 
-  it('reports received bytes', async () => {
+  test('reports received bytes', async () => {
     const onData = jest.fn();
     await openConnection({onData});
 
@@ -76,13 +76,13 @@ describe('tcpClient', () => {
     expect(onData).toHaveBeenCalledWith(Uint8Array.of(0x12));
   });
 
-  it('passes the connect timeout in whole seconds', async () => {
+  test('passes the connect timeout in whole seconds', async () => {
     await openConnection();
 
     expect(listConnectOptions()).toMatchObject([{connectTimeout: 3_000}]);
   });
 
-  it('tries the Wi-Fi interface and then the default route on Android', async () => {
+  test('tries the Wi-Fi interface and then the default route on Android', async () => {
     nativeModule.connect.mockImplementationOnce(refuseConnect);
 
     await openConnection();
@@ -93,7 +93,7 @@ describe('tcpClient', () => {
     ]);
   });
 
-  it.each(['android', 'ios'])(
+  test.each(['android', 'ios'])(
     'rejects a refused or denied connection on %s',
     async os => {
       jest.replaceProperty(Platform, 'OS', os);
@@ -103,7 +103,7 @@ describe('tcpClient', () => {
     },
   );
 
-  it.each(['end', 'close', 'error'])(
+  test.each(['end', 'close', 'error'])(
     'reports a disconnect on %s',
     async eventName => {
       const onDisconnect = jest.fn();
@@ -115,7 +115,7 @@ describe('tcpClient', () => {
     },
   );
 
-  it.each(['end', 'close', 'error'])(
+  test.each(['end', 'close', 'error'])(
     'keeps a write after %s from the native module',
     async eventName => {
       const connection = await openConnection();
@@ -129,7 +129,7 @@ describe('tcpClient', () => {
     },
   );
 
-  it('destroys the native socket on close', async () => {
+  test('destroys the native socket on close', async () => {
     const connection = await openConnection();
 
     await connection.close();

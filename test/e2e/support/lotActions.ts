@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import type {Locator, Page} from '@playwright/test';
-import type {TestFacility} from '../../support/TestFacility';
+import type {LotOptions, TestFacility} from '../../support/TestFacility';
 import type {Device} from './Device';
 import {getButton, waitForSheetsToClose} from './pageActions';
 
@@ -28,6 +28,17 @@ export async function openLot(
 ): Promise<void> {
   await device.signIn(member);
   await getLotRow(device.page, lot.code).click();
+}
+
+/** Adds a lot and opens it as the owner. */
+export async function addAndOpenLot(
+  device: Device,
+  facility: TestFacility,
+  options?: LotOptions,
+) {
+  const lot = await facility.addLot(options);
+  await openLot(device, facility.owner, lot);
+  return lot;
 }
 
 /** Returns the amounts of the server's ledger entries, oldest first. */

@@ -1,6 +1,6 @@
 import type {TestFacility} from '../../support/TestFacility';
 import type {Device} from './Device';
-import {advanceLot, openLot} from './lotActions';
+import {addAndOpenLot, advanceLot} from './lotActions';
 import {getButton} from './pageActions';
 
 /**
@@ -8,8 +8,7 @@ import {getButton} from './pageActions';
  * so that the server rejects the item. Ends on Lots, and returns the lot.
  */
 export async function createFailedItem(device: Device, facility: TestFacility) {
-  const lot = await facility.addLot({stage: 'drying'});
-  await openLot(device, facility.owner, lot);
+  const lot = await addAndOpenLot(device, facility, {stage: 'drying'});
   await device.setAirplaneMode(true);
   await advanceLot(device.page, 'Dried', '52');
   await getButton(device.page, 'Back').click();

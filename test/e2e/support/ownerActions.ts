@@ -1,6 +1,17 @@
 import type {Page} from '@playwright/test';
+import type {TestFacility} from '../../support/TestFacility';
 import type {Device} from './Device';
 import {getButton} from './pageActions';
+
+/** Signs the owner in and opens the drawer item `label`. */
+export async function openOwnerScreen(
+  device: Device,
+  facility: TestFacility,
+  label: string,
+): Promise<void> {
+  await device.signIn(facility.owner);
+  await device.openDrawerItem(label);
+}
 
 export async function openImportScreen(device: Device): Promise<void> {
   const {page} = device;

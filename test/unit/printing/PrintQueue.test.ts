@@ -43,7 +43,7 @@ async function runJob(endpoint) {
 describe.each([WIFI_PRINTER, BLUETOOTH_PRINTER])(
   'PrintQueue over $kind',
   endpoint => {
-    it('prints concurrent jobs one at a time', async () => {
+    test('prints concurrent jobs one at a time', async () => {
       await Promise.all([startJob(endpoint), runJob(endpoint)]);
 
       expect(printer.printouts.getState()).toEqual([
@@ -52,20 +52,20 @@ describe.each([WIFI_PRINTER, BLUETOOTH_PRINTER])(
       ]);
     });
 
-    it('waits for a slow printer that makes progress', async () => {
+    test('waits for a slow printer that makes progress', async () => {
       printer.mode = 'slow';
       printer.slowDelayMs = 5_000;
 
       expect(await runJob(endpoint)).toBe('printed');
     });
 
-    it('prints on a printer that ignores status requests', async () => {
+    test('prints on a printer that ignores status requests', async () => {
       printer.answersStatusRequests = false;
 
       expect(await runJob(endpoint)).toBe('printed');
     });
 
-    it.each([
+    test.each([
       ['unreachable', 'unreachable'],
       ['unresponsive', 'unreachable'],
       ['disconnectsMidJob', 'unreachable'],
@@ -77,14 +77,14 @@ describe.each([WIFI_PRINTER, BLUETOOTH_PRINTER])(
       expect(await runJob(endpoint)).toBe(expectedFailure);
     });
 
-    it('detects a mid-job paper-out when status replies are late', async () => {
+    test('detects a mid-job paper-out when status replies are late', async () => {
       printer.mode = 'runsOutOfPaperMidJob';
       printer.statusDelayMs = DEFAULT_PRINT_TIMEOUTS.statusMs + 100;
 
       expect(await runJob(endpoint)).toBe('outOfPaper');
     });
 
-    it('fails when the printer replies before the job but not after it', async () => {
+    test('fails when the printer replies before the job but not after it', async () => {
       printer.statusDelayMs = 100;
       const outcome = startJob(endpoint);
       await jest.advanceTimersByTimeAsync(50);
@@ -95,7 +95,7 @@ describe.each([WIFI_PRINTER, BLUETOOTH_PRINTER])(
       expect(await outcome).toBe('unreachable');
     });
 
-    it('times out when the printer stalls mid-job', async () => {
+    test('times out when the printer stalls mid-job', async () => {
       printer.mode = 'slow';
       const outcome = startJob(endpoint);
       await jest.advanceTimersByTimeAsync(printer.slowDelayMs * 3);
@@ -106,7 +106,7 @@ describe.each([WIFI_PRINTER, BLUETOOTH_PRINTER])(
       expect(await outcome).toBe('unreachable');
     });
 
-    it.each(['unresponsive', 'disconnectsMidJob', 'outOfPaper'])(
+    test.each(['unresponsive', 'disconnectsMidJob', 'outOfPaper'])(
       'prints again after a failure in mode %s',
       async mode => {
         printer.mode = mode;
@@ -118,7 +118,7 @@ describe.each([WIFI_PRINTER, BLUETOOTH_PRINTER])(
       },
     );
 
-    it('closes a connection that opens after the timeout', async () => {
+    test('closes a connection that opens after the timeout', async () => {
       printer.mode = 'slow';
       printer.slowDelayMs = DEFAULT_PRINT_TIMEOUTS.connectMs + 1;
 
@@ -130,7 +130,7 @@ describe.each([WIFI_PRINTER, BLUETOOTH_PRINTER])(
 );
 
 describe('PrintQueue with a Bluetooth peripheral', () => {
-  it.each([
+  test.each([
     ['has the minimum MTU', {maxMtu: 23}],
     ['rejects the MTU request', {maxMtu: null}],
     ['accepts only writes without response', {writeMode: 'withoutResponse'}],
@@ -146,13 +146,13 @@ describe('PrintQueue with a Bluetooth peripheral', () => {
     expect(printer.printouts.getState()).toEqual([EXPECTED_PRINTOUT]);
   });
 
-  it.each(['ae30', '1800'])('refuses to write to service %s', async uuid => {
+  test.each(['ae30', '1800'])('refuses to write to service %s', async uuid => {
     bluetooth.serviceUuid = `0000${uuid}-0000-1000-8000-00805f9b34fb`;
 
     expect(await runJob(BLUETOOTH_PRINTER)).toBe('incompatibleDevice');
   });
 
-  it.each([
+  test.each([
     ['denied', 'bluetoothDenied'],
     ['poweredOff', 'bluetoothOff'],
   ])('reports availability %s as %s', async (availability, expectedFailure) => {

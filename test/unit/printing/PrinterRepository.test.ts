@@ -15,13 +15,13 @@ async function listDefaultIds(repository) {
 }
 
 describe('PrinterRepository', () => {
-  it('makes the first printer the default', async () => {
+  test('makes the first printer the default', async () => {
     const repository = await createRepository();
 
     expect(await listDefaultIds(repository)).toEqual([WIFI_PRINTER.id]);
   });
 
-  it('moves the default to the chosen printer', async () => {
+  test('moves the default to the chosen printer', async () => {
     const repository = await createRepository();
 
     await repository.setDefaultPrinter(BLUETOOTH_PRINTER.id);
@@ -29,7 +29,7 @@ describe('PrinterRepository', () => {
     expect(await listDefaultIds(repository)).toEqual([BLUETOOTH_PRINTER.id]);
   });
 
-  it('chooses another default when the default is removed', async () => {
+  test('chooses another default when the default is removed', async () => {
     const repository = await createRepository();
 
     await repository.removePrinter(WIFI_PRINTER.id);
@@ -37,7 +37,7 @@ describe('PrinterRepository', () => {
     expect(await listDefaultIds(repository)).toEqual([BLUETOOTH_PRINTER.id]);
   });
 
-  it('replaces a printer that is saved again', async () => {
+  test('replaces a printer that is saved again', async () => {
     const repository = await createRepository();
 
     await repository.savePrinter({...WIFI_PRINTER, name: 'Office'});
@@ -48,14 +48,14 @@ describe('PrinterRepository', () => {
     ]);
   });
 
-  it('keeps the printers across a restart', async () => {
+  test('keeps the printers across a restart', async () => {
     const storage = new FakeKeyValueStorage();
     await createRepository(storage);
 
     expect(await new PrinterRepository(storage).listPrinters()).toHaveLength(2);
   });
 
-  it('applies both of two concurrent saves', async () => {
+  test('applies both of two concurrent saves', async () => {
     const repository = new PrinterRepository(new FakeKeyValueStorage());
 
     await Promise.all([

@@ -19,14 +19,14 @@ async function runScan(clientProperties = {}) {
 }
 
 describe('startPrinterScan', () => {
-  it('lists each named device once', async () => {
+  test('lists each named device once', async () => {
     expect(await runScan()).toEqual({
       status: 'finished',
       devices: [FAKE_BLUETOOTH_PRINTER],
     });
   });
 
-  it.each([
+  test.each([
     [{availability: 'poweredOff'}, 'poweredOff'],
     [{availability: 'denied'}, 'scanFailed'],
     [{scanFailure: 'locationOff'}, 'locationOff'],
@@ -34,7 +34,7 @@ describe('startPrinterScan', () => {
     expect(await runScan(clientProperties)).toEqual({status, devices: []});
   });
 
-  it('stops the client scan when the time is up', async () => {
+  test('stops the client scan when the time is up', async () => {
     const stopScan = jest.fn();
 
     await runScan({startScan: () => stopScan});
@@ -42,7 +42,7 @@ describe('startPrinterScan', () => {
     expect(stopScan).toHaveBeenCalledTimes(1);
   });
 
-  it('starts no client scan when cancelled during the access request', async () => {
+  test('starts no client scan when cancelled during the access request', async () => {
     const bluetooth = new FakeBluetoothClient(new FakePrinter());
     const startScan = jest.spyOn(bluetooth, 'startScan');
     const cancelScan = startPrinterScan(bluetooth, jest.fn());

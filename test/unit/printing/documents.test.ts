@@ -70,7 +70,7 @@ async function printLines(request, entities = {}) {
 }
 
 describe('the lot slip', () => {
-  it('has the facility, customer, date, stage, bags and weights', async () => {
+  test('has the facility, customer, date, stage, bags and weights', async () => {
     expect(await printLines(SLIP)).toEqual(
       expect.arrayContaining([
         'Green Valley Dryers',
@@ -88,7 +88,7 @@ describe('the lot slip', () => {
     );
   });
 
-  it('has the code in double size', async () => {
+  test('has the code in double size', async () => {
     const {elements} = await printDocument(SLIP);
 
     expect(elements).toContainEqual(
@@ -96,7 +96,7 @@ describe('the lot slip', () => {
     );
   });
 
-  it('omits the figures that a received lot does not have', async () => {
+  test('omits the figures that a received lot does not have', async () => {
     const {text} = await printDocument(SLIP, {
       lots: [buildLot({id: DRIED_LOT.id})],
     });
@@ -104,7 +104,7 @@ describe('the lot slip', () => {
     expect(text).not.toMatch(/Bags|Dry weight|Ratio|Outturn|charge/);
   });
 
-  it('has both codes of a lot that has two', async () => {
+  test('has both codes of a lot that has two', async () => {
     const lots = [{...DRIED_LOT, alternateCode: 'L-0140-B'}];
 
     expect(await printLines(SLIP, {lots})).toContain('Also marked L-0140-B');
@@ -112,7 +112,7 @@ describe('the lot slip', () => {
 });
 
 describe('the statement', () => {
-  it('lists each entry with its running balance', async () => {
+  test('lists each entry with its running balance', async () => {
     expect((await printLines(STATEMENT)).join('\n')).toContain(
       [
         'Drying L-0142 +1,000.00',
@@ -124,7 +124,7 @@ describe('the statement', () => {
     );
   });
 
-  it('brings earlier entries forward into the closing balance', async () => {
+  test('brings earlier entries forward into the closing balance', async () => {
     const earlierCharge = buildLedgerEntry({
       amountMinor: 54_000,
       at: parseLocalTime('2026-12-31 23:50'),
@@ -142,7 +142,7 @@ describe('the statement', () => {
     );
   });
 
-  it('names the cause of a reversed charge', async () => {
+  test('names the cause of a reversed charge', async () => {
     const reversal = buildReversal(CHARGE, {reversalCause: 'weight_corrected'});
 
     expect(
@@ -150,7 +150,7 @@ describe('the statement', () => {
     ).toContain('Weight corrected');
   });
 
-  it('has the note of an entry', async () => {
+  test('has the note of an entry', async () => {
     const ledgerEntries = [buildPayment({note: 'Paid by his son'})];
 
     expect(await printLines(STATEMENT, {ledgerEntries})).toContain(
@@ -158,7 +158,7 @@ describe('the statement', () => {
     );
   });
 
-  it('has a UPI QR code for the amount owed', async () => {
+  test('has a UPI QR code for the amount owed', async () => {
     const printout = await printDocument(STATEMENT, {
       facilities: [UPI_FACILITY],
     });
@@ -168,7 +168,7 @@ describe('the statement', () => {
     );
   });
 
-  it('does not ask for an amount that was paid after its last day', async () => {
+  test('does not ask for an amount that was paid after its last day', async () => {
     const laterPayment = buildPayment({at: parseLocalTime('2027-02-01 00:10')});
 
     const printout = await printDocument(STATEMENT, {
@@ -179,7 +179,7 @@ describe('the statement', () => {
     expect(scanQrCode(printout)).toContain('&am=400.00&');
   });
 
-  it.each([
+  test.each([
     ['the facility has no UPI id', {}],
     [
       'the customer is in credit',
@@ -191,7 +191,7 @@ describe('the statement', () => {
     expect(elements.map(({kind}) => kind)).not.toContain('raster');
   });
 
-  it('states a negative balance as credit', async () => {
+  test('states a negative balance as credit', async () => {
     expect(await printLines(STATEMENT, {ledgerEntries: [PAYMENT]})).toContain(
       'In credit now Rs 600.00',
     );
@@ -199,7 +199,7 @@ describe('the statement', () => {
 });
 
 describe('the pickup receipt', () => {
-  it('totals the dry weight of the lots handed over', async () => {
+  test('totals the dry weight of the lots handed over', async () => {
     const lots = [DRIED_LOT, buildLot({code: 'L-0150', dryGrams: 10_500})];
 
     const lines = await printLines(
@@ -216,19 +216,19 @@ describe('the pickup receipt', () => {
     );
   });
 
-  it('has the payment and the balance after it', async () => {
+  test('has the payment and the balance after it', async () => {
     expect(await printLines(RECEIPT)).toEqual(
       expect.arrayContaining(['Paid Cash Rs 600.00', 'Due now Rs 400.00']),
     );
   });
 
-  it('has no payment line when none was taken', async () => {
+  test('has no payment line when none was taken', async () => {
     const {text} = await printDocument({...RECEIPT, paymentId: null});
 
     expect(text).not.toContain('Paid');
   });
 
-  it('counts a payment that awaits approval', async () => {
+  test('counts a payment that awaits approval', async () => {
     const lines = await printLines(RECEIPT, {
       ledgerEntries: [CHARGE],
       heldPayments: [buildHeldPayment({id: PAYMENT.id})],
@@ -246,7 +246,7 @@ describe('the pickup receipt', () => {
 describe.each([SLIP, STATEMENT, RECEIPT])(
   'a document of kind $kind',
   request => {
-    it('fits 58 mm paper with the longest names and amounts', async () => {
+    test('fits 58 mm paper with the longest names and amounts', async () => {
       const name = 'കൃഷ്ണൻകുട്ടി'.repeat(7).slice(0, 80);
 
       const {elements} = await printDocument(request, {
@@ -261,7 +261,7 @@ describe.each([SLIP, STATEMENT, RECEIPT])(
       expect(Math.max(...columnCounts)).toBe(32);
     });
 
-    it('keeps the script of a name when shared as text', async () => {
+    test('keeps the script of a name when shared as text', async () => {
       const service = await createService({
         customers: [buildCustomer({id: CUSTOMER_ID, name: 'സാജു മാത്യു'})],
       });
@@ -274,7 +274,7 @@ describe.each([SLIP, STATEMENT, RECEIPT])(
 );
 
 describe('a shared document', () => {
-  it('has labelled values in place of columns', async () => {
+  test('has labelled values in place of columns', async () => {
     const service = await createService({});
 
     expect(await service.getDocumentText(SLIP, 'en')).toContain(

@@ -9,19 +9,19 @@ import {decodeEscPos} from '../../fakes/printer/decodeEscPos';
 import {getPrintedLines, scanQrCode} from '../../support/printers';
 
 describe('encodeEscPos', () => {
-  it('starts with a reset, leaves Chinese mode and selects CP437', () => {
+  test('starts with a reset, leaves Chinese mode and selects CP437', () => {
     expect([...encodeEscPos([], 58).slice(0, 7)]).toEqual([
       0x1b, 0x40, 0x1c, 0x2e, 0x1b, 0x74, 0x00,
     ]);
   });
 
-  it('ends with a feed of four lines and a cut', () => {
+  test('ends with a feed of four lines and a cut', () => {
     expect([...encodeEscPos([], 58).slice(-7)]).toEqual([
       0x1b, 0x64, 0x04, 0x1d, 0x56, 0x42, 0x00,
     ]);
   });
 
-  it.each([
+  test.each([
     [58, 32],
     [80, 42],
   ])('lays out %i mm paper in %i columns', (widthMm, columnCount) => {
@@ -30,7 +30,7 @@ describe('encodeEscPos', () => {
     expect(printout.text).toHaveLength(columnCount);
   });
 
-  it('wraps large text at half the column count', () => {
+  test('wraps large text at half the column count', () => {
     const block = createCenteredText('Green Valley Dryers', 'large');
 
     expect(decodeEscPos(encodeEscPos([block], 58)).text).toBe(
@@ -38,7 +38,7 @@ describe('encodeEscPos', () => {
     );
   });
 
-  it('does not pass on a control character in user text', () => {
+  test('does not pass on a control character in user text', () => {
     const printout = decodeEscPos(
       encodeEscPos([createText('Ravi\x1b@T.')], 58),
     );
@@ -46,7 +46,7 @@ describe('encodeEscPos', () => {
     expect(getPrintedLines(printout)).toEqual(['Ravi@T.']);
   });
 
-  it('prints a readable QR code for an 80-letter Malayalam payee name', () => {
+  test('prints a readable QR code for an 80-letter Malayalam payee name', () => {
     const content = `upi://pay?pa=unit@bank&pn=${encodeURIComponent('ക'.repeat(80))}`;
 
     const printout = decodeEscPos(
@@ -58,7 +58,7 @@ describe('encodeEscPos', () => {
 });
 
 describe('decodePaperStatus', () => {
-  it.each([
+  test.each([
     [[0x12], 'paperPresent'],
     [[0x1e], 'paperPresent'],
     [[0x72], 'paperAbsent'],
@@ -67,7 +67,7 @@ describe('decodePaperStatus', () => {
     expect(decodePaperStatus(Uint8Array.from(bytes))).toBe(expected);
   });
 
-  it('ignores a notification that is not a status reply', () => {
+  test('ignores a notification that is not a status reply', () => {
     expect(decodePaperStatus(Uint8Array.of(0x02, 0xf4, 0x72))).toBeNull();
   });
 });

@@ -3,7 +3,7 @@ import {toPrintableText} from '../../../src/services/printing/printableText';
 import {PROPERTY_OPTIONS} from '../../support/properties';
 
 describe('toPrintableText', () => {
-  it.each([
+  test.each([
     ['രവി', 'Ravi'],
     ['സാജു മാത്യു', 'Saju Mathyu'],
     ['കൃഷ്ണൻകുട്ടി', 'Krishnankutti'],
@@ -16,7 +16,7 @@ describe('toPrintableText', () => {
     expect(toPrintableText(name)).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['கணேசன்', 'Kanesan'],
     ['முருகன்', 'Murugan'],
     ['செல்வி ராஜன்', 'Selvi Rajan'],
@@ -28,15 +28,15 @@ describe('toPrintableText', () => {
     expect(toPrintableText(name)).toBe(expected);
   });
 
-  it('reads a chillu typed as consonant, virama and joiner', () => {
+  test('reads a chillu typed as consonant, virama and joiner', () => {
     expect(toPrintableText('രാജന\u0d4d\u200d')).toBe('Rajan');
   });
 
-  it('reads a two-part vowel sign typed as its parts', () => {
+  test('reads a two-part vowel sign typed as its parts', () => {
     expect(toPrintableText('ത\u0d47\u0d3eമസ്')).toBe('Thomas');
   });
 
-  it.each([
+  test.each([
     ['−₹50.00', '-Rs 50.00'],
     ['2 – 8 Jan', '2 - 8 Jan'],
     ['250\u00a0kg × 4.00', '250 kg x 4.00'],
@@ -48,11 +48,11 @@ describe('toPrintableText', () => {
     expect(toPrintableText(text)).toBe(expected);
   });
 
-  it('marks the letters of an unsupported script', () => {
+  test('marks the letters of an unsupported script', () => {
     expect(toPrintableText('李明')).toBe('??');
   });
 
-  it('returns printable ASCII for any input', () => {
+  test('returns printable ASCII for any input', () => {
     fc.assert(
       fc.property(fc.string({unit: 'binary'}), text => {
         expect(toPrintableText(text)).toMatch(/^[ -~]*$/);

@@ -18,7 +18,7 @@ function listInvalidFields(values) {
 }
 
 describe('the printer form', () => {
-  it.each([
+  test.each([
     ' 127.0.0.10 ',
     '127.000.000.010',
     '127,0,0,10',
@@ -31,39 +31,39 @@ describe('the printer form', () => {
     });
   });
 
-  it.each(['', '127.0.0', '127.0.0.256', 'printer', '127.0.0.1:0'])(
+  test.each(['', '127.0.0', '127.0.0.256', 'printer', '127.0.0.1:0'])(
     'refuses the address %j',
     address => {
       expect(listInvalidFields({address})).toEqual(['address']);
     },
   );
 
-  it.each(['0', '65536', '91.5', '1e3'])('refuses the port %j', port => {
+  test.each(['0', '65536', '91.5', '1e3'])('refuses the port %j', port => {
     expect(listInvalidFields({port})).toEqual(['port']);
   });
 
-  it('uses port 9100 when the port is blank', () => {
+  test('uses port 9100 when the port is blank', () => {
     expect(parseForm({port: ' '}).data).toMatchObject({port: 9100});
   });
 
-  it('takes the port from the end of the address', () => {
+  test('takes the port from the end of the address', () => {
     expect(parseForm({address: '127.0.0.1:9101'}).data).toMatchObject({
       address: '127.0.0.1',
       port: 9101,
     });
   });
 
-  it('refuses two different typed ports', () => {
+  test('refuses two different typed ports', () => {
     expect(
       listInvalidFields({address: '127.0.0.1:9101', port: '9102'}),
     ).toEqual(['port']);
   });
 
-  it('requires a device for a Bluetooth printer', () => {
+  test('requires a device for a Bluetooth printer', () => {
     expect(listInvalidFields({kind: 'bluetooth'})).toEqual(['device']);
   });
 
-  it('names an unnamed printer after its connection', () => {
+  test('names an unnamed printer after its connection', () => {
     expect(parseForm({name: ' '}).data).toMatchObject({name: 'Wi-Fi printer'});
   });
 });

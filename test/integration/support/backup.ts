@@ -3,8 +3,8 @@ import {execFile} from 'node:child_process';
 import {cp, readFile, rm} from 'node:fs/promises';
 import {join} from 'node:path';
 import {promisify} from 'node:util';
-import {findPythonExecutable, getPythonOptions} from '../../scripts/python';
-import type {ServerProcess} from '../support/serverProcess';
+import {findPythonExecutable, getPythonOptions} from '../../../scripts/python';
+import type {ServerProcess} from '../../support/serverProcess';
 
 const DATABASE_SERVER_URL =
   process.env.DATABASE_URL || 'mysql+pymysql://root@127.0.0.1:3306';

@@ -1,9 +1,9 @@
-// Faults that users reported against other sync engines.
+// Each test is one way for a sync engine to miss a row or to stop syncing.
 import {updateCustomer} from '../../src/services/repositories/customerRepository';
 import {startSyncTriggers} from '../../src/services/sync/syncTriggers';
 import {openDevice} from '../support/TestDevice';
 import {waitUntil} from '../support/waitUntil';
-import {createScenario, serverUrl} from './scenario';
+import {createScenario, serverUrl} from './support/scenario';
 
 const HOUR_MS = 3_600_000;
 

@@ -1,5 +1,5 @@
-import {openDevice} from '../support/TestDevice';
-import {createFacility, type LotOptions} from '../support/TestFacility';
+import {openDevice} from '../../support/TestDevice';
+import {createFacility, type LotOptions} from '../../support/TestFacility';
 
 export const serverUrl = process.env.TEST_SERVER_URL!;
 

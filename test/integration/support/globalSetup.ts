@@ -1,4 +1,4 @@
-import {startServer} from '../support/serverProcess';
+import {startServer} from '../../support/serverProcess';
 
 /** Starts one server for all test files. Each test creates its own facility on it. */
 export default async function startSharedServer() {
