@@ -44,18 +44,31 @@ def select_tombstones(role: Role) -> Select[SyncTable, str]:
     )
 
 
-@cache
-def select_visible_sequences(role: Role) -> CompoundSelect[Any]:
+def select_sequences_by_model(role: Role) -> dict[type[SyncedModel], Select[int]]:
     scopes = {
         definition.model: definition.get_scope(role) for definition in TABLE_DEFINITIONS.values()
     }
     scopes[Tombstone] = get_tombstone_scope(role)
-    return union_all(
+    return {
+        model: select(col(model.change_sequence)).where(scope, is_in_window(model))
+        for model, scope in scopes.items()
+    }
+
+
+@cache
+def select_visible_sequences(role: Role) -> CompoundSelect[Any]:
+    return union_all(*select_sequences_by_model(role).values()).order_by("change_sequence")
+
+
+@cache
+def select_change_flags(role: Role) -> Select[*tuple[Any, ...]]:
+    """Select one column for each model, named after it: whether the window has a visible row."""
+    return select(
         *(
-            select(col(model.change_sequence)).where(scope, is_in_window(model))
-            for model, scope in scopes.items()
+            sequences.exists().label(model.__name__)
+            for model, sequences in select_sequences_by_model(role).items()
         )
-    ).order_by("change_sequence")
+    )
 
 
 class PullPage:
@@ -68,6 +81,7 @@ class PullPage:
         self.counter = session.get_one(FacilityCounter, member.facility_id)
         self.start = parse_cursor(self.counter, since)
         self.end = self.find_end()
+        self.changed_model_names = self.find_changed_model_names()
 
     @property
     def is_empty(self) -> bool:
@@ -89,8 +103,17 @@ class PullPage:
         )
         return latest_sequence if first_excluded_sequence is None else first_excluded_sequence - 1
 
-    def read_json_rows(self, definition: TableDefinition) -> str:
+    def find_changed_model_names(self) -> set[str]:
+        """Most polls find rows in few tables or none, so this one statement saves several."""
         if self.is_empty:
+            return set()
+        flags = self.connection.execute(
+            select_change_flags(self.member.role), self.get_parameters(self.end)
+        )
+        return {name for name, has_rows in flags.mappings().one().items() if has_rows}
+
+    def read_json_rows(self, definition: TableDefinition) -> str:
+        if definition.model.__name__ not in self.changed_model_names:
             return "[]"
         json_rows = self.connection.scalars(
             select_changed_rows(definition, self.member.role), self.get_parameters(self.end)
@@ -98,7 +121,7 @@ class PullPage:
         return f"[{','.join(json_rows)}]"
 
     def read_tombstones(self) -> list[TombstoneRow]:
-        if self.is_empty:
+        if Tombstone.__name__ not in self.changed_model_names:
             return []
         rows = self.connection.execute(
             select_tombstones(self.member.role), self.get_parameters(self.end)
