@@ -132,8 +132,12 @@ export function MonthCalendar(selection: MonthCalendarProps) {
 }
 
 const useStyles = makeStyles(({colors}) => ({
-  // The header and six weeks, so that the arrows do not move between months.
-  calendar: {minHeight: 356},
+  calendar: {
+    // The header and six weeks, so that the arrows do not move between months.
+    minHeight: 356,
+    paddingLeft: 0,
+    paddingRight: 0,
+  },
   headerRow: {flexDirection: 'row', alignItems: 'center'},
   column: {flex: 1},
   dayTarget: {

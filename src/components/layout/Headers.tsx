@@ -81,7 +81,7 @@ function HeaderBar({
             <Text
               variant="small"
               color={headerColors.subtitle}
-              numberOfLines={1}
+              numberOfLines={2}
               maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               style={styles.subtitle}>
               {subtitle}

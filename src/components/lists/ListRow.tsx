@@ -13,6 +13,8 @@ export interface ListRowProps extends Omit<TouchTargetProps, 'children'> {
   subtitle?: ReactNode;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** `trailing` moves under the texts if it would leave them less than this width. */
+  minTextWidth?: number;
 }
 
 /** A row of a flush card or a sheet. With `onPress` it is a button. */
@@ -23,14 +25,20 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  minTextWidth,
   style,
   ...touchTargetProps
 }: ListRowProps) {
   const styles = useStyles();
+  const rowStyle = [
+    styles.row,
+    minTextWidth !== undefined && styles.wrappingRow,
+    style,
+  ];
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
+      <View style={[styles.texts, {minWidth: minTextWidth}]}>
         <Text
           variant="rowTitle"
           color={titleColor}
@@ -48,13 +56,10 @@ export function ListRow({
   );
 
   if (!touchTargetProps.onPress) {
-    return <View style={[styles.row, style]}>{content}</View>;
+    return <View style={rowStyle}>{content}</View>;
   }
   return (
-    <TouchTarget
-      feedback="highlight"
-      style={[styles.row, style]}
-      {...touchTargetProps}>
+    <TouchTarget feedback="highlight" style={rowStyle} {...touchTargetProps}>
       {content}
     </TouchTarget>
   );
@@ -69,6 +74,12 @@ const useStyles = makeStyles(({colors, spacing}) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     backgroundColor: colors.card,
+  },
+  wrappingRow: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    rowGap: 0,
   },
   texts: {flex: 1},
 }));

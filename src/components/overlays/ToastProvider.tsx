@@ -31,20 +31,21 @@ function ToastView({toast, onHide}: {toast: Toast; onHide(): void}) {
     <View
       role="status"
       style={[styles.toast, !action && styles.passive, {marginBottom}]}>
-      <Icon
-        name={isError ? 'alert-circle-outline' : 'check-circle-outline'}
-        size={20}
-        color="onPrimary"
-      />
-      <Text color="onPrimary" style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.content}>
+        <Icon
+          name={isError ? 'alert-circle-outline' : 'check-circle-outline'}
+          size={20}
+          color="onPrimary"
+        />
+        <Text color="onPrimary" style={styles.message}>
+          {message}
+        </Text>
+      </View>
       {action && (
         <Button
           variant="text"
           label={action.label}
           labelColor="toastAction"
-          style={styles.action}
           onPress={() => {
             onHide();
             action.onPress();
@@ -91,11 +92,12 @@ const useStyles = makeStyles(({colors, spacing}) => ({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
+  // An action that does not fit beside the message moves under it.
   toast: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: SIZES.touchTarget,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     marginHorizontal: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: RADII.control,
@@ -103,6 +105,13 @@ const useStyles = makeStyles(({colors, spacing}) => ({
     boxShadow: SHADOWS.floating,
   },
   passive: {pointerEvents: 'none'},
-  message: {flex: 1, paddingVertical: spacing.md},
-  action: {maxWidth: '45%'},
+  content: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: SIZES.touchTarget,
+  },
+  message: {flexShrink: 1, paddingVertical: spacing.md},
 }));

@@ -1,10 +1,15 @@
 import type {PropsWithChildren} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Illustration, type IllustrationName} from '../../assets/Illustration';
 import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 import {makeStyles} from '../../theme';
 import {Button, type ButtonProps} from '../controls/Button';
 import {Text} from '../display/Text';
+
+const MAX_TEXT_WIDTH = 248;
+
+// These states can appear under a search field and filters, where a small screen has no space for a picture.
+const OPTIONAL_ILLUSTRATIONS: IllustrationName[] = ['search', 'warning'];
 
 interface EmptyStateProps extends PropsWithChildren {
   illustration: IllustrationName;
@@ -25,8 +30,10 @@ export function EmptyState({
 }: EmptyStateProps) {
   const styles = useStyles();
   const isCompactHeight = useIsCompactHeight();
-  // On a small screen, the search field and the filters above leave no space for a picture.
-  const hasIllustration = !(isCompactHeight && illustration === 'search');
+  const hasIllustration = !(
+    isCompactHeight && OPTIONAL_ILLUSTRATIONS.includes(illustration)
+  );
+  const maxWidth = MAX_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View
       style={[styles.container, isCompactHeight && styles.compactContainer]}>
@@ -36,7 +43,7 @@ export function EmptyState({
           size={isCompact || isCompactHeight ? 96 : 144}
         />
       )}
-      <View style={styles.texts}>
+      <View style={[styles.texts, {maxWidth}]}>
         <Text variant="rowTitle" align="center">
           {title}
         </Text>
@@ -61,7 +68,11 @@ const useStyles = makeStyles(({spacing}) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
-  compactContainer: {gap: spacing.sm, paddingVertical: spacing.sm},
-  texts: {gap: spacing.xs, width: '100%', maxWidth: 248, marginTop: spacing.sm},
+  compactContainer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  texts: {gap: spacing.xs, width: '100%', marginTop: spacing.sm},
   action: {minWidth: 180},
 }));

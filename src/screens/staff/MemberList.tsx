@@ -10,6 +10,7 @@ import {
   Span,
 } from '../../components';
 import {formatShortPhone} from '../../domain/phone';
+import {useIsCompactWidth} from '../../hooks/useIsCompactWidth';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import type {StaffMember} from '../../types/staff';
 import {preventLineBreaks} from '../../utils/preventLineBreaks';
@@ -27,6 +28,7 @@ function MemberRow({
 }: {member: StaffMember} & Pick<MemberListProps, 'onSelect'>) {
   const {t} = useTranslation(['staff', 'common']);
   const {name, isSelf, activityText} = useMemberDescription(member);
+  const isCompactWidth = useIsCompactWidth();
   return (
     <ListRow
       title={isSelf ? t('self', {name}) : name}
@@ -43,7 +45,7 @@ function MemberRow({
           </Span>
         </>
       }
-      leading={<Avatar name={member.name} />}
+      leading={!isCompactWidth && <Avatar name={member.name} />}
       trailing={onSelect && <Icon name="dots-vertical" />}
       onPress={onSelect && (() => onSelect(member))}
     />
