@@ -3,7 +3,9 @@ import {getSessionManager} from '../../src/services/session/SessionManager';
 import type {Language} from '../../src/types/entities';
 import {signInWithCode} from '../../test/support/devServer';
 import type {PreviewPlatform} from './createPreviewPlatform';
+import {scaleMountedText, setWindowFontScale} from './fontScale';
 import {setSwitches} from './switches';
+import {isTranslationMissing, retranslateText} from './translationLog';
 
 export function createPreviewControls(platform: PreviewPlatform) {
   const sessionManager = getSessionManager(platform);
@@ -18,6 +20,10 @@ export function createPreviewControls(platform: PreviewPlatform) {
     platform,
     setSwitches,
     getLanguage,
+    retranslateText,
+    isTranslationMissing,
+    setWindowFontScale,
+    scaleMountedText,
 
     /** Signs the current user out, then signs in as `phone`. */
     async signIn(phone: string): Promise<void> {

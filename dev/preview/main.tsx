@@ -8,6 +8,7 @@ import {loadFonts} from './fonts';
 import {DevPanel} from './panel/DevPanel';
 import {acquireStorageLock} from './storageLock';
 import {suppressClicksAfterDrag} from './suppressClicksAfterDrag';
+import {startTranslationLog} from './translationLog';
 
 const appContainer = document.getElementById('app')!;
 const wideWindowQuery = window.matchMedia('(min-width: 860px)');
@@ -26,6 +27,7 @@ async function startApp(): Promise<void> {
   const platform = await createPreviewPlatform();
   const controls = createPreviewControls(platform);
   suppressClicksAfterDrag(appContainer);
+  startTranslationLog();
   createRoot(appContainer).render(<App platform={platform} />);
 
   const outerWindow = window.frameElement ? window.parent : window;

@@ -7,6 +7,8 @@ export interface Switches {
   isDiskFull: boolean;
   /** While `paused`, SQLite calls wait, so screens stay in their loading and saving states. */
   databaseMode: 'ready' | 'paused' | 'unreadable';
+  /** Statements that name this table fail, while the rest of the database works. */
+  unreadableTable: string | null;
   isCameraDenied: boolean;
   areNotificationsDenied: boolean;
   bluetoothAvailability: BluetoothAvailability;
@@ -19,6 +21,7 @@ const DEFAULT_SWITCHES: Switches = {
   isAirplaneModeOn: false,
   isDiskFull: false,
   databaseMode: 'ready',
+  unreadableTable: null,
   isCameraDenied: false,
   areNotificationsDenied: false,
   bluetoothAvailability: 'available',

@@ -15,10 +15,18 @@ const extensions = [
 // Several React Native libraries publish JSX in `.js` files.
 const moduleTypes = {'.js': 'jsx'} as const;
 
+// React's production build renders several times faster, and reports no warnings.
+const isProductionReact = process.env.PREVIEW_REACT_BUILD === 'production';
+
 export default defineConfig({
   root: import.meta.dirname,
   clearScreen: false,
-  define: {global: 'globalThis', __DEV__: 'true'},
+  define: {
+    global: 'globalThis',
+    __DEV__: 'true',
+    ...(isProductionReact && {'process.env.NODE_ENV': '"production"'}),
+  },
+  oxc: {jsx: {development: !isProductionReact}},
   resolve: {alias: {'react-native': 'react-native-web'}, extensions},
   optimizeDeps: {rolldownOptions: {moduleTypes, resolve: {extensions}}},
   build: {

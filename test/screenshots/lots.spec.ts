@@ -9,7 +9,11 @@ import {
 import {setGatewayModes} from '../support/devServer';
 import {captureState} from './support/captureState';
 import {captureText} from './support/captureText';
-import {captureReadStates, captureSaveStates} from './support/databaseStates';
+import {
+  captureHomeReadStates,
+  captureReadStates,
+  captureSaveStates,
+} from './support/databaseStates';
 
 test('empty lot list', async ({page, device, facility}) => {
   await device.signIn(facility.owner);
@@ -17,22 +21,9 @@ test('empty lot list', async ({page, device, facility}) => {
   await captureState(page, 'lots/empty');
 });
 
-test('unreadable lot list', async ({page, device, facility}) => {
+test('unreadable lot list', async ({device, facility}) => {
   await device.signIn(facility.owner);
-  // The list loads only at start-up, so the database pauses as soon as the header is drawn.
-  await page.addInitScript(() => {
-    new MutationObserver((_mutations, observer) => {
-      if (document.querySelector('[aria-label="Open menu"]')) {
-        observer.disconnect();
-        window.preview.setSwitches({databaseMode: 'paused'});
-      }
-    }).observe(document, {childList: true, subtree: true});
-  });
-  await device.restartApp();
-  await getButton(page, 'Open menu').waitFor();
-  await captureState(page, 'lots/list-loading');
-  await device.setSwitches({databaseMode: 'unreadable'});
-  await captureText(page, 'This could not be loaded', 'lots/list-error');
+  await captureHomeReadStates(device, 'lots/list-');
 });
 
 test('lot list', async ({page, device, sampleLogins}) => {
@@ -157,6 +148,15 @@ test('lot deletion', async ({page, device, facility}) => {
   await facility.deleteRow('lots', lot.id);
   await expect(page.getByText('This lot is no longer here')).toBeVisible();
   await captureState(page, 'lots/deleted');
+});
+
+test('lot deleted during an edit', async ({page, device, facility}) => {
+  const lot = await facility.addLot();
+  await openLot(device, facility.owner, lot);
+  await chooseOption(page, 'Edit');
+  await getButton(page, 'Save changes').waitFor();
+  await facility.deleteRow('lots', lot.id);
+  await captureText(page, 'This lot is no longer here', 'lots/edit-deleted');
 });
 
 test('undelivered message', async ({page, device, facility, serverUrl}) => {

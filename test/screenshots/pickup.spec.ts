@@ -1,5 +1,5 @@
 import {test} from '../e2e/support/fixtures';
-import {openLot} from '../e2e/support/lotActions';
+import {getLotRow, openLot} from '../e2e/support/lotActions';
 import {getButton} from '../e2e/support/pageActions';
 import {captureState, captureWhenVisible} from './support/captureState';
 import {captureText} from './support/captureText';
@@ -36,4 +36,13 @@ test('pickup by staff', async ({page, device, facility}) => {
   await getButton(page, 'Advance stage').click();
   await captureText(page, 'Only the owner', 'pickup/payment-denied');
   await captureSaveStates(device, 'pickup/', 'Mark as Picked up');
+});
+
+test('unreadable balance', async ({page, device, facility}) => {
+  const lot = await facility.addLot({stage: 'ready'});
+  await device.signIn(facility.owner);
+  await device.setSwitches({unreadableTable: 'heldPayments'});
+  await getLotRow(page, lot.code).click();
+  await getButton(page, 'Advance stage').click();
+  await captureWhenVisible(page, 'This could not be loaded', 'pickup/error');
 });

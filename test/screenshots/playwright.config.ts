@@ -1,6 +1,8 @@
 import {defineConfig} from '@playwright/test';
 import e2eConfig from '../e2e/playwright.config';
 
+process.env.PREVIEW_REACT_BUILD = 'production';
+
 export default defineConfig(e2eConfig, {
   outputDir: '../../test-results/screenshots',
   timeout: 600_000,

@@ -4,7 +4,10 @@ import {getButton} from '../e2e/support/pageActions';
 import {addRegularCustomer} from './support/addRegularCustomer';
 import {captureWhenVisible} from './support/captureState';
 import {captureText} from './support/captureText';
-import {captureReadStates} from './support/databaseStates';
+import {
+  captureHomeReadStates,
+  captureReadStates,
+} from './support/databaseStates';
 
 test('customer app', async ({page, device, facility}) => {
   await device.signIn(await addRegularCustomer(facility));
@@ -36,6 +39,11 @@ test('largest amount, offline', async ({page, device, facility}) => {
   await captureWhenVisible(page, 'You owe', 'portal/lots-extreme');
   await getButton(page, 'My Statement').click();
   await captureText(page, 'Carried over', 'portal/statement-extreme');
+});
+
+test('My Lots before its data', async ({device, facility}) => {
+  await device.signIn(await facility.addCustomer());
+  await captureHomeReadStates(device, 'portal/lots-');
 });
 
 test('My Statement before its data', async ({device, facility}) => {

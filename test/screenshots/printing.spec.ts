@@ -66,6 +66,24 @@ test('saved printers', async ({page, device, facility}) => {
   await captureWhenVisible(page, 'Remove Counter?', 'printers/remove');
 });
 
+test('Printers before its data', async ({page, device, facility}) => {
+  const pendingRead = await page.evaluateHandle(() => {
+    const resolvers = Promise.withResolvers();
+    const {preferences} = window.preview.platform;
+    const {getItem} = preferences;
+    preferences.getItem = key =>
+      key === 'printers' ? resolvers.promise : getItem(key);
+    return resolvers;
+  });
+  await device.signIn(facility.owner);
+  await device.openDrawerItem('Printers');
+  await page.getByRole('progressbar', {name: 'Loading'}).waitFor();
+  await captureState(page, 'printers/loading');
+
+  await pendingRead.evaluate(({reject}) => reject(new Error('Read failed')));
+  await captureWhenVisible(page, 'This could not be loaded', 'printers/error');
+});
+
 test('printing a statement', async ({page, device, facility}) => {
   await facility.addLot({stage: 'dried'});
   await device.signIn(facility.owner);

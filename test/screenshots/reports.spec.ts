@@ -1,6 +1,11 @@
 import {test} from '../e2e/support/fixtures';
 import {selectPastMonths} from '../e2e/support/ownerActions';
-import {getButton, waitForSheetsToClose} from '../e2e/support/pageActions';
+import {
+  closeSheet,
+  getButton,
+  waitForSheetsToClose,
+} from '../e2e/support/pageActions';
+import {captureState} from './support/captureState';
 import {captureText} from './support/captureText';
 import {captureReadStates} from './support/databaseStates';
 
@@ -17,6 +22,11 @@ test('reports of the sample facility', async ({page, device, sampleLogins}) => {
 
   await page.getByRole('radio', {name: '30 days'}).click();
   await captureText(page, 'Lots per day', 'reports/month');
+
+  await page.getByRole('radio', {name: 'Custom'}).click();
+  await getButton(page, 'Previous month').waitFor();
+  await captureState(page, 'reports/custom-range');
+  await closeSheet(page);
 
   await selectPastMonths(page, 3);
   await waitForSheetsToClose(page);

@@ -23,11 +23,15 @@ function waitForSwitchChange(): Promise<void> {
   });
 }
 
-async function applyDatabaseMode(): Promise<void> {
+async function applyDatabaseMode(sql = ''): Promise<void> {
   while (switchStore.getState().databaseMode === 'paused') {
     await waitForSwitchChange();
   }
-  if (switchStore.getState().databaseMode === 'unreadable') {
+  const {databaseMode, unreadableTable} = switchStore.getState();
+  if (
+    databaseMode === 'unreadable' ||
+    (unreadableTable && sql.includes(unreadableTable))
+  ) {
     throw new Error('disk I/O error (code 266 SQLITE_IOERR_READ)');
   }
 }
@@ -54,7 +58,7 @@ function createConnection(
       mutex.runExclusive(async () => {
         // A transaction that the mode interrupts must still be able to end.
         if (sql !== 'ROLLBACK') {
-          await applyDatabaseMode();
+          await applyDatabaseMode(sql);
         }
         const rows = database.executeSql(sql, parameters);
         hasUnsavedChanges ||= WRITE_STATEMENT.test(sql);

@@ -1,31 +1,51 @@
-import type {Browser} from '@playwright/test';
+import {writeFile} from 'node:fs/promises';
+import type {Page} from '@playwright/test';
 
 export interface Capture {
   variantName: string;
-  image: Buffer;
+  pngBase64: string;
 }
 
-const STYLE = `
-  body { width: max-content; margin: 0; padding: 6px; background: #b9bfca; font: 16px sans-serif; }
-  div { display: flex; }
-  figure { margin: 6px; }
-  img { display: block; margin-top: 4px; border-radius: 12px; }
-`;
+/** Runs in the page. Draws one row for each viewport, and returns the PNG in base64. */
+async function drawContactSheet(captures: Capture[]): Promise<string> {
+  const gap = 10;
+  const captionHeight = 28;
+  const cells = await Promise.all(
+    captures.map(async ({variantName, pngBase64}) => {
+      const image = new Image();
+      image.src = `data:image/png;base64,${pngBase64}`;
+      await image.decode();
+      return {variantName, image, x: gap, y: captionHeight};
+    }),
+  );
+  cells.slice(1).forEach((cell, previousIndex) => {
+    const {image, x, y} = cells[previousIndex]!;
+    const isSameRow = image.width === cell.image.width;
+    cell.x = isSameRow ? x + image.width + gap : gap;
+    cell.y = isSameRow ? y : y + image.height + captionHeight;
+  });
 
-function renderCapture({variantName, image}: Capture): string {
-  return `<figure>${variantName}<img src="data:image/png;base64,${image.toString('base64')}"></figure>`;
+  const canvas = document.createElement('canvas');
+  canvas.width = Math.max(...cells.map(({x, image}) => x + image.width)) + gap;
+  canvas.height =
+    Math.max(...cells.map(({y, image}) => y + image.height)) + gap;
+  const context = canvas.getContext('2d')!;
+  context.fillStyle = '#b9bfca';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.fillStyle = 'black';
+  context.font = '16px Roboto';
+  for (const {variantName, image, x, y} of cells) {
+    context.fillText(variantName, x, y - 6);
+    context.drawImage(image, x, y);
+  }
+  return canvas.toDataURL().split(',')[1]!;
 }
 
 export async function writeContactSheet(
-  browser: Browser,
-  captureRows: Capture[][],
+  page: Page,
+  captures: Capture[],
   outputPath: string,
 ): Promise<void> {
-  const body = captureRows
-    .map(row => `<div>${row.map(renderCapture).join('')}</div>`)
-    .join('');
-  const page = await browser.newPage();
-  await page.setContent(`<!doctype html><style>${STYLE}</style>${body}`);
-  await page.locator('body').screenshot({path: outputPath});
-  await page.close();
+  const pngBase64 = await page.evaluate(drawContactSheet, captures);
+  await writeFile(outputPath, pngBase64, 'base64');
 }

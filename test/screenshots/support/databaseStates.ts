@@ -18,6 +18,27 @@ export async function captureReadStates(
   await captureWhenVisible(page, 'This could not be loaded', `${prefix}error`);
 }
 
+/** `captureReadStates` for the home screen, which loads only at start-up. */
+export function captureHomeReadStates(
+  device: Device,
+  prefix: string,
+): Promise<void> {
+  return captureReadStates(device, prefix, async () => {
+    // The session needs the database to start, so it pauses as soon as the header is drawn.
+    await device.setSwitches({databaseMode: 'ready'});
+    await device.page.addInitScript(() => {
+      new MutationObserver((_mutations, observer) => {
+        if (document.querySelector('[aria-label="Open menu"]')) {
+          observer.disconnect();
+          window.preview.setSwitches({databaseMode: 'paused'});
+        }
+      }).observe(document, {childList: true, subtree: true});
+    });
+    await device.restartApp();
+    await getButton(device.page, 'Open menu').waitFor();
+  });
+}
+
 /** Presses the button `saveLabel`, and captures `<prefix>saving` and `<prefix>save-failed`. */
 export async function captureSaveStates(
   device: Device,
