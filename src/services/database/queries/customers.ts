@@ -33,7 +33,7 @@ const NAME_ORDER = "name = '', name COLLATE NOCASE, customers.id";
 // to the balance. Each step of the recursion moves one debt back, until `uncoveredMinor` is
 // used up or no debt is left. A reversed entry and its reversal are not debts.
 const PREVIOUS_DEBT = `
-  SELECT walk.customerId, balanceMinor, COALESCE(uncoveredMinor - amountMinor, 0),
+  SELECT customerRowId, walk.customerId, balanceMinor, COALESCE(uncoveredMinor - amountMinor, 0),
     COALESCE(at, debtAt), amountMinor, debt.rowid
   FROM walk LEFT JOIN ledgerEntries debt ON debt.rowid = (
     SELECT rowid FROM ledgerEntries entry
@@ -57,12 +57,14 @@ function buildListSql(sortOrder: CustomerSortOrder, whereSql: string): string {
         ORDER BY balanceMinor DESC, ${NAME_ORDER} LIMIT ? OFFSET ?`;
     case 'oldestDebt':
       return `
-        WITH RECURSIVE walk (customerId, balanceMinor, uncoveredMinor, debtAt, debtMinor, debtRowId) AS (
-          SELECT id, balanceMinor, balanceMinor, ${MAX_TIMESTAMP}, 0, 0 FROM (
-            SELECT id, ${BALANCE} AS balanceMinor FROM customers WHERE ${whereSql} GROUP BY id)
+        WITH RECURSIVE walk (
+          customerRowId, customerId, balanceMinor, uncoveredMinor, debtAt, debtMinor, debtRowId) AS (
+          SELECT customerRowId, id, balanceMinor, balanceMinor, ${MAX_TIMESTAMP}, 0, 0 FROM (
+            SELECT rowid AS customerRowId, id, ${BALANCE} AS balanceMinor
+            FROM customers WHERE ${whereSql} GROUP BY rowid)
           UNION ALL ${PREVIOUS_DEBT})
         SELECT customers.*, balanceMinor, NULLIF(debtAt, ${MAX_TIMESTAMP}) AS oldestDebtAt
-        FROM walk JOIN customers ON customers.id = walk.customerId WHERE uncoveredMinor <= 0
+        FROM walk JOIN customers ON customers.rowid = customerRowId WHERE uncoveredMinor <= 0
         ORDER BY debtAt, ${NAME_ORDER} LIMIT ? OFFSET ?`;
   }
 }
