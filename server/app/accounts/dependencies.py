@@ -3,7 +3,8 @@ from typing import Annotated
 
 from fastapi import Depends, status
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlmodel import Session, select
+from sqlalchemy import bindparam
+from sqlmodel import Session, col, select
 
 from app.accounts.tokens import decode_session_id
 from app.core.clock import get_current_time
@@ -16,6 +17,13 @@ from app.models.facility import Member
 
 bearer_scheme = HTTPBearer(auto_error=False)
 CredentialsDep = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
+
+# Built once, because every request runs it.
+SELECT_SESSION = (
+    select(AuthSession, Member)
+    .outerjoin(Member)
+    .where(col(AuthSession.id) == bindparam("session_id"))
+)
 
 
 @dataclass(frozen=True)
@@ -42,9 +50,7 @@ def load_valid_session(
     session_id = decode_session_id(token, settings.token_secret)
     if session_id is None:
         raise InvalidTokenError
-    row = session.exec(
-        select(AuthSession, Member).outerjoin(Member).where(AuthSession.id == session_id)
-    ).first()
+    row = session.exec(SELECT_SESSION, params={"session_id": session_id}).first()
     if row is None:
         raise InvalidTokenError
     auth_session, member = row

@@ -6,6 +6,7 @@ from sqlmodel import Session
 from app.accounts.dependencies import Caller, CallerDep
 from app.core.clock import get_current_time
 from app.core.dependencies import ContextDep, SessionDep
+from app.models.enums import Role
 from app.notifications.channels import get_available_channels
 from app.sync.live import router as live_router
 from app.sync.pull import PullPage
@@ -44,6 +45,7 @@ def pull_changes(
 ) -> Response:
     page = PullPage(session, caller.member, since)
     body = page.read_response_body(get_available_channels(context.gateways))
-    if not page.is_empty or is_last_sync_stale(caller):
+    # Only the Staff screen shows the last sync, so a customer's pull writes nothing.
+    if caller.member.role != Role.CUSTOMER and (not page.is_empty or is_last_sync_stale(caller)):
         commit_sync(session, caller)
     return Response(body, media_type="application/json")
