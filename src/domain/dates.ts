@@ -2,7 +2,6 @@
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 import type {DateRange, LocalDate, Timestamp} from '../types/entities';
 
-export const DEFAULT_TIME_ZONE = 'Asia/Kolkata';
 export const MAX_TIMESTAMP: Timestamp = Number.MAX_SAFE_INTEGER;
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;

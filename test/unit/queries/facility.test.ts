@@ -1,8 +1,5 @@
-import {
-  findFacility,
-  listMembers,
-} from '../../../src/services/database/queries/facility';
-import {buildFacility, buildMember} from '../../support/entityBuilders';
+import {findFacility} from '../../../src/services/database/queries/facility';
+import {buildFacility} from '../../support/entityBuilders';
 import {createSeededDatabase} from '../../support/seededDatabase';
 
 test('there is no facility before the first sync', async () => {
@@ -14,15 +11,4 @@ test('the facility is read back as it was stored', async () => {
   const database = await createSeededDatabase({facilities: [facility]});
 
   expect(await findFacility(database)).toEqual(facility);
-});
-
-test('members are listed by name', async () => {
-  const database = await createSeededDatabase({
-    members: [buildMember({name: 'Latha'}), buildMember({name: 'biju'})],
-  });
-
-  expect(await listMembers(database)).toMatchObject([
-    {name: 'biju'},
-    {name: 'Latha'},
-  ]);
 });

@@ -136,7 +136,7 @@ test('the weight in store covers Dried and Ready lots of any date', async () => 
     ),
   });
 
-  expect(report).toMatchObject({inStoreLotCount: 2, inStoreDryGrams: 104_000});
+  expect(report).toMatchObject({inStoreDryGrams: 104_000});
 });
 
 test('top customers are ranked by total raw weight', async () => {

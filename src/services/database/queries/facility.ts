@@ -1,4 +1,4 @@
-import type {Facility, Member} from '../../../types/entities';
+import type {Facility} from '../../../types/entities';
 import type {SqlReader} from '../Database';
 import {selectEntities} from '../entityTables';
 
@@ -12,15 +12,6 @@ export async function findFacility(
     'SELECT * FROM facilities LIMIT 1',
   );
   return facility ?? null;
-}
-
-/** Lists owners and staff, inactive ones included. */
-export function listMembers(reader: SqlReader): Promise<Member[]> {
-  return selectEntities(
-    reader,
-    'members',
-    'SELECT * FROM members ORDER BY name COLLATE NOCASE, id',
-  );
 }
 
 /** The facility's currency is locked from its first ledger entry. */

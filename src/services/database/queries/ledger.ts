@@ -129,12 +129,6 @@ export async function getStatement(
   };
 }
 
-/** Tells whether the facility has any entry, after which its currency is locked. */
-export async function hasLedgerEntries(reader: SqlReader): Promise<boolean> {
-  const rows = await reader.selectRows('SELECT 1 FROM ledgerEntries LIMIT 1');
-  return rows.length > 0;
-}
-
 export async function findFirstEntryTime(
   reader: SqlReader,
   customerId: string,

@@ -53,7 +53,6 @@ export interface LotReport {
   /** By the raw weight received in the range. */
   topCustomers: TopCustomer[];
   /** The lots in Dried or Ready now, whatever the range. */
-  inStoreLotCount: number;
   inStoreDryGrams: Grams;
 }
 
@@ -167,7 +166,6 @@ export async function getLotReport(
     yieldPercent: calculateYieldPercent(dried.rawGrams, dried.dryGrams),
     lotsPerDay,
     topCustomers: await listTopCustomers(reader, receivedCondition),
-    inStoreLotCount: inStore.lotCount,
     inStoreDryGrams: inStore.dryGrams,
   };
 }
