@@ -90,48 +90,53 @@ export function DrawerMenu({activeRouteName, onSelect}: DrawerMenuProps) {
   );
 
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      style={{
-        marginTop: insets.top,
-        marginBottom: insets.bottom,
-        marginLeft: insets.left,
-      }}
-      contentContainerStyle={styles.content}>
-      <View style={styles.header}>
-        <AppMark size={48} />
-        <View style={styles.fill}>
-          <Text variant="rowTitle" weight="bold" numberOfLines={2}>
-            {facility.name}
-          </Text>
-          <Text variant="caption" color="secondaryText" numberOfLines={2}>
-            {facility.place} · {t(`common:roles.${member.role}`)}
-          </Text>
+    <View
+      style={[
+        styles.fill,
+        {
+          marginTop: insets.top,
+          marginBottom: insets.bottom,
+          marginLeft: insets.left,
+        },
+      ]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}>
+        <View style={styles.header}>
+          <AppMark size={48} />
+          <View style={styles.fill}>
+            <Text variant="rowTitle" weight="bold" numberOfLines={2}>
+              {facility.name}
+            </Text>
+            <Text variant="caption" color="secondaryText" numberOfLines={2}>
+              {facility.place} · {t(`common:roles.${member.role}`)}
+            </Text>
+          </View>
         </View>
-      </View>
-      <Divider />
-      <View
-        role="menu"
-        style={[styles.items, !isCompactHeight && styles.spacedItems]}>
-        {DRAWER_ROUTES[member.role].map(routeName => (
-          <DrawerItem
-            key={routeName}
-            routeName={routeName}
-            isActive={routeName === activeRouteName}
-            count={routeName === 'Lots' ? activeLotCount : undefined}
-            onPress={() => onSelect(routeName)}
+        <Divider />
+        <View
+          role="menu"
+          style={[styles.items, !isCompactHeight && styles.spacedItems]}>
+          {DRAWER_ROUTES[member.role].map(routeName => (
+            <DrawerItem
+              key={routeName}
+              routeName={routeName}
+              isActive={routeName === activeRouteName}
+              count={routeName === 'Lots' ? activeLotCount : undefined}
+              onPress={() => onSelect(routeName)}
+            />
+          ))}
+        </View>
+        <View style={styles.syncNotice}>
+          <Notice
+            tone={tone}
+            icon={icon}
+            title={isCompactHeight ? undefined : title}
+            message={isCompactHeight ? title : lastSyncText}
+            onPress={() => onSelect('Outbox')}
           />
-        ))}
-      </View>
-      <View style={styles.syncNotice}>
-        <Notice
-          tone={tone}
-          icon={icon}
-          title={title}
-          message={lastSyncText}
-          onPress={() => onSelect('Outbox')}
-        />
-      </View>
+        </View>
+      </ScrollView>
       <ListRow
         title={member.name || formatPhone(member.phone)}
         titleLineCount={1}
@@ -141,7 +146,7 @@ export function DrawerMenu({activeRouteName, onSelect}: DrawerMenuProps) {
         style={styles.account}
         onPress={() => onSelect('Account')}
       />
-    </ScrollView>
+    </View>
   );
 }
 

@@ -1,7 +1,11 @@
 import {getCustomerRows} from '../e2e/support/customerActions';
 import {test} from '../e2e/support/fixtures';
 import {getLotRow} from '../e2e/support/lotActions';
-import {getButton, getField} from '../e2e/support/pageActions';
+import {
+  getButton,
+  getField,
+  waitForSheetsToClose,
+} from '../e2e/support/pageActions';
 import {captureState, captureWhenVisible} from './support/captureState';
 
 // The pictures in docs/images are rows of these captures, in the variant 390-light-en.
@@ -21,6 +25,7 @@ test.describe('the sample facility’s owner', () => {
       .getByRole('button', {name: 'Ravi T.'})
       .last()
       .click();
+    await waitForSheetsToClose(page);
     await page.getByLabel('Raw weight').fill('250');
     await page.getByLabel('Bags').fill('5');
     await captureState(page, 'guide/new-lot');

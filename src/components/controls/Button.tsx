@@ -132,7 +132,7 @@ const useStyles = makeStyles(({colors, spacing}) => ({
   destructive: {backgroundColor: colors.destructive},
   outline: {
     minHeight: SIZES.pill,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     borderRadius: RADII.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,5 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
+import {formatCount} from '../../domain/numberFormatting';
 import {makeStyles, RADII, SIZES} from '../../theme';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
@@ -65,7 +66,7 @@ export function PillFilters<Value extends ChoiceValue>({
               </Text>
               {choice.count !== undefined && (
                 <Text color={isSelected ? 'onPrimary' : 'secondaryText'}>
-                  {choice.count}
+                  {formatCount(choice.count)}
                 </Text>
               )}
             </View>

@@ -64,7 +64,7 @@ const useStyles = makeStyles(({colors, spacing}) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: RADII.tile,
   },
   selectedSegment: {backgroundColor: colors.primary},

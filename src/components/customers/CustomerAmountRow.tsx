@@ -5,8 +5,8 @@ import {MAX_FONT_SCALE} from '../../theme';
 import {Avatar} from '../display/Avatar';
 import {ListRow, type ListRowProps} from '../lists/ListRow';
 
-// The width of a long word of a name, such as "Puthenpurackal", at a font scale of 1.
-const MIN_NAME_WIDTH = 114;
+// The width of a long word of a name at a font scale of 1.
+const MIN_NAME_WIDTH = 102;
 
 /** A customer's row with an amount as `trailing`. A narrow device gives the avatar's width to `name`. */
 export function CustomerAmountRow({

@@ -1,23 +1,28 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StatusBar, View} from 'react-native';
+import {StatusBar, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAppearance} from '../../context/AppearanceContext';
 import {useOpenDrawer} from '../../context/DrawerContext';
-import {makeStyles, SIZES, useColors, type ColorName} from '../../theme';
+import {
+  makeStyles,
+  SIZES,
+  SPACING,
+  useColors,
+  type ColorName,
+} from '../../theme';
 import type {Language} from '../../types/entities';
 import {IconButton, type IconButtonProps} from '../controls/IconButton';
 import {Text} from '../display/Text';
 import {useAndroidBackButton} from './useAndroidBackButton';
 
 const MAX_HEADER_FONT_SCALE = 1.3;
-// A longer title, such as an estate's name or a translation, gets smaller type.
-// Malayalam and Tamil characters are wider than Latin ones.
-const MAX_LARGE_TITLE_LENGTHS: Record<Language, number> = {
-  en: 18,
-  ml: 9,
-  ta: 9,
+// The width of a title's average character, rounded up, at a font scale of 1.
+const TITLE_CHARACTER_WIDTHS: Record<Language, number> = {
+  en: 11,
+  ml: 15,
+  ta: 15,
 };
 
 type HeaderColors = Record<
@@ -50,6 +55,17 @@ interface HeaderBarProps extends HeaderProps {
   headerColors: HeaderColors;
 }
 
+/** A title that may not fit one line, such as an estate's name or a translation, gets smaller type. */
+function useIsTitleLong(title: string, buttonCount: number): boolean {
+  const {language} = useAppearance();
+  const {width, fontScale} = useWindowDimensions();
+  const titleWidth =
+    title.length *
+    TITLE_CHARACTER_WIDTHS[language] *
+    Math.min(fontScale, MAX_HEADER_FONT_SCALE);
+  return titleWidth > width - buttonCount * SIZES.touchTarget - SPACING.lg;
+}
+
 function HeaderBar({
   title,
   subtitle,
@@ -60,8 +76,10 @@ function HeaderBar({
 }: HeaderBarProps) {
   const styles = useStyles();
   const backgroundColor = useColors()[headerColors.background];
-  const {language} = useAppearance();
-  const isTitleLong = title.length > MAX_LARGE_TITLE_LENGTHS[language];
+  const isTitleLong = useIsTitleLong(
+    title,
+    [leadingAction, ...actions].filter(Boolean).length,
+  );
   const {top} = useSafeAreaInsets();
   return (
     <View style={{backgroundColor, paddingTop: top}}>
@@ -73,7 +91,7 @@ function HeaderBar({
             variant={isTitleLong ? 'rowTitle' : 'title'}
             weight="bold"
             color={headerColors.title}
-            numberOfLines={isTitleLong ? 2 : 1}
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {title}
           </Text>

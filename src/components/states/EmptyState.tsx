@@ -6,13 +6,12 @@ import {makeStyles} from '../../theme';
 import {Button, type ButtonProps} from '../controls/Button';
 import {Text} from '../display/Text';
 
-const MAX_TEXT_WIDTH = 248;
-
-// These states can appear under a search field and filters, where a small screen has no space for a picture.
-const OPTIONAL_ILLUSTRATIONS: IllustrationName[] = ['search', 'warning'];
+const MAX_TEXT_WIDTH = 272;
 
 interface EmptyStateProps extends PropsWithChildren {
   illustration: IllustrationName;
+  /** Omits the picture on a small screen, where a search field and filters leave no space for it. */
+  isIllustrationOptional?: boolean;
   title: string;
   message?: string;
   action?: ButtonProps;
@@ -22,6 +21,7 @@ interface EmptyStateProps extends PropsWithChildren {
 
 export function EmptyState({
   illustration,
+  isIllustrationOptional = false,
   title,
   message,
   action,
@@ -30,9 +30,7 @@ export function EmptyState({
 }: EmptyStateProps) {
   const styles = useStyles();
   const isCompactHeight = useIsCompactHeight();
-  const hasIllustration = !(
-    isCompactHeight && OPTIONAL_ILLUSTRATIONS.includes(illustration)
-  );
+  const hasIllustration = !(isCompactHeight && isIllustrationOptional);
   const maxWidth = MAX_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View
@@ -64,15 +62,14 @@ const useStyles = makeStyles(({spacing}) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.lg,
+    gap: 20,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
   compactContainer: {
     gap: spacing.md,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.md,
   },
-  texts: {gap: spacing.xs, width: '100%', marginTop: spacing.sm},
+  texts: {gap: spacing.xs, width: '100%'},
   action: {minWidth: 180},
 }));

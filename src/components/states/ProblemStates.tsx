@@ -15,6 +15,7 @@ export function NoResultsState({
   return (
     <EmptyState
       illustration="search"
+      isIllustrationOptional
       title={t('states.noResultsTitle', {searchText: searchText.trim()})}
       message={t('states.noResultsMessage')}
       isCompact={isCompact}
@@ -34,6 +35,7 @@ export function ErrorState({
   return (
     <EmptyState
       illustration="warning"
+      isIllustrationOptional
       title={t('states.errorTitle')}
       message={getErrorMessage(error)}
       action={{label: t('actions.retry'), onPress: onRetry}}

@@ -31,7 +31,6 @@ const BatchLotRow = memo(
       <CardSegment isFirst={false} isLast={isLast}>
         <CheckboxRow
           title={formatCustomerName(lot.customerName)}
-          titleLineCount={1}
           subtitle={joinDetails(
             lot.code,
             lot.chamber

@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Button, FieldAlert, InputBox, Text} from '../../components';
 import {formatRatio, formatYieldPercent} from '../../domain/numberFormatting';
 import {previewWeight} from '../../domain/weightPreview';
@@ -12,6 +12,9 @@ import type {BatchLot} from '../../services/database/queries/batchLots';
 import {FONT_WEIGHTS, makeStyles} from '../../theme';
 import {joinDetails} from '../../utils/joinDetails';
 import type {DryWeights, DryWeightTexts} from './dryWeightsSchema';
+
+// Fits "126.50" at a font scale of 1, so that the inputs of all rows align.
+const RATIO_COLUMN_WIDTH = 48;
 
 interface DryWeightRowProps {
   lot: BatchLot;
@@ -35,6 +38,7 @@ export const DryWeightRow = memo(
   }: DryWeightRowProps) => {
     const {t} = useTranslation(['batch', 'lots', 'common', 'errors']);
     const styles = useStyles();
+    const {fontScale} = useWindowDimensions();
     const {formatCustomerName, formatKilograms} = useFormatters();
     const {field, fieldState, formState} = useController({
       control,
@@ -61,7 +65,7 @@ export const DryWeightRow = memo(
       <View style={styles.container}>
         <View style={styles.row}>
           <View style={styles.texts}>
-            <Text variant="rowTitle" numberOfLines={1}>
+            <Text variant="rowTitle" numberOfLines={2}>
               {formatCustomerName(lot.customerName)}
             </Text>
             <Text variant="caption" color="secondaryText">
@@ -89,7 +93,10 @@ export const DryWeightRow = memo(
             role="group"
             accessible
             accessibilityHint={t('lots:figures.ratioAndYield')}
-            style={styles.ratioColumn}>
+            style={[
+              styles.ratioColumn,
+              {minWidth: RATIO_COLUMN_WIDTH * fontScale},
+            ]}>
             <Text
               variant="heading"
               color={preview?.warning ? 'warning' : 'accent'}>
@@ -129,6 +136,6 @@ const useStyles = makeStyles(({spacing}) => ({
   texts: {flex: 1},
   inputColumn: {width: 88},
   input: {textAlign: 'right', fontWeight: FONT_WEIGHTS.medium},
-  ratioColumn: {minWidth: 52, alignItems: 'flex-end'},
+  ratioColumn: {alignItems: 'flex-end'},
   excludeButton: {alignSelf: 'flex-start'},
 }));

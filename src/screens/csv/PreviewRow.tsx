@@ -14,7 +14,6 @@ export function PreviewRow({row}: {row: CustomerRow}) {
     return (
       <ListRow
         title={joinDetails(rowLabel, row.name)}
-        titleLineCount={1}
         subtitle={t(`rowErrors.${row.errorCode}`, {
           value: row.errorValue?.slice(0, MAX_QUOTED_LENGTH) ?? '',
         })}

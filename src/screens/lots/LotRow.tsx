@@ -20,7 +20,7 @@ export const LotRow = memo(({lot, onPress}: LotRowProps) => {
     <PressableCard onPress={() => onPress(lot.id)} style={styles.card}>
       <View>
         <View style={styles.titleRow}>
-          <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
+          <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
             {formatCustomerName(lot.customerName)}
           </Text>
           <StageChip stage={lot.stage} />

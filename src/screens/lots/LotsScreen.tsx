@@ -56,6 +56,7 @@ export function LotsScreen({navigation, route}: ScreenProps<'Lots'>) {
       return (
         <EmptyState
           illustration="search"
+          isIllustrationOptional
           title={t(trimmedText ? 'list.emptyStageSearch' : 'list.emptyStage', {
             stage: t(`common:stages.${stage}`),
             searchText: trimmedText,

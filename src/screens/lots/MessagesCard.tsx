@@ -61,10 +61,13 @@ function MessageRow({log}: {log: NotificationLog}) {
       />
       <View style={styles.texts}>
         <View style={styles.titleRow}>
-          <Text>
+          <Text style={styles.titlePart}>
             {`${t(`common:stages.${log.stage}`)} · ${t(`common:channels.${log.channel}`)}`}
           </Text>
-          <Text variant="caption" color="secondaryText">
+          <Text
+            variant="caption"
+            color="secondaryText"
+            style={styles.titlePart}>
             {status === 'failed' ? time : t(`statuses.${status}`, {time})}
           </Text>
         </View>
@@ -112,6 +115,7 @@ const useStyles = makeStyles(({spacing}) => ({
   list: {gap: 10},
   row: {flexDirection: 'row', gap: spacing.sm},
   texts: {flex: 1},
+  titlePart: {flexShrink: 1},
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

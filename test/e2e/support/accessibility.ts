@@ -9,7 +9,9 @@ const CONTROL_SELECTOR = `
 
 /** Runs in the page. */
 function listControlProblems(controls: HTMLElement[], minSize: number) {
-  return controls.flatMap(control => {
+  // A virtualised list can unmount a row after the locator has found it.
+  const mountedControls = controls.filter(control => control.isConnected);
+  return mountedControls.flatMap(control => {
     const {offsetWidth: width, offsetHeight: height} = control;
     // An icon is a private-use character, which a screen reader cannot read.
     const name =

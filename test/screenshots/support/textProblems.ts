@@ -7,6 +7,8 @@ export function listTextProblems(): string[] {
   // The 80-character names of the specs, which the app truncates by design.
   const longNamePattern = /Puthenpurackal/;
   const rawKeyPattern = /\{\{|^[a-z]+(_[a-z]+)+$/;
+  // The import guide names these columns in English in every language.
+  const csvColumnNames = ['Name', 'Notes'];
 
   function listTextNodes(element: Element): Text[] {
     return [...element.childNodes].flatMap(node =>
@@ -78,7 +80,9 @@ export function listTextProblems(): string[] {
         overflowsAncestor(element) && 'overflows its container',
         !isLongName && isClipped(element) && 'is clipped',
         nodes.some(hasBrokenWord) && 'breaks inside a word',
-        nodes.some(isUntranslated) && 'is not translated',
+        !csvColumnNames.includes(text) &&
+          nodes.some(isUntranslated) &&
+          'is not translated',
       ]
         .filter(Boolean)
         .map(problem => `'${text}' ${problem}`);

@@ -21,7 +21,7 @@ export const lots: Locale['lots'] = {
     logWeight: 'തൂക്കം നൽകുക',
     printSlip: 'സ്ലിപ്പ് പ്രിന്റ്',
     reprintSlip: 'വീണ്ടും സ്ലിപ്പ് പ്രിന്റ്',
-    shareSlip: 'സ്ലിപ്പ് അയയ്ക്കുക',
+    shareSlip: 'സ്ലിപ്പ് ഷെയർ',
   },
   list: {
     search: 'കോഡോ പേരോ തിരയുക',
