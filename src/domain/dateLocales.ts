@@ -41,6 +41,6 @@ export const DATE_LOCALES: Record<Language, DateLocale> = {
       ),
     monthsShort: 'ஜன பிப் மார் ஏப் மே ஜூன் ஜூலை ஆக செப் அக் நவ டிச'.split(' '),
     weekdays: 'ஞாயிறு திங்கள் செவ்வாய் புதன் வியாழன் வெள்ளி சனி'.split(' '),
-    weekdaysShort: 'ஞாயி திங் செவ் புத வியா வெள் சனி'.split(' '),
+    weekdaysShort: 'ஞா தி செ பு வி வெ ச'.split(' '),
   },
 };

@@ -118,7 +118,7 @@ export function PillRow({children}: PropsWithChildren) {
 
 const useStyles = makeStyles(({colors, spacing}) => ({
   target: {justifyContent: 'center', maxWidth: '100%'},
-  stretched: {flexGrow: 1},
+  stretched: {flexGrow: 1, minWidth: '30%'},
   surface: {
     justifyContent: 'center',
     minHeight: SIZES.control,

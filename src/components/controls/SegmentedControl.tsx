@@ -13,8 +13,9 @@ export function SegmentedControl<Value extends ChoiceValue>({
   onChange,
 }: ChoiceProps<Value>) {
   const styles = useStyles();
-  // Short labels get equal widths, and a fifth of the track is left for a longer one.
-  const minWidth = `${80 / choices.length}%` as const;
+  // Two segments are equal or stacked. With more, a fifth of the track is left for a longer label.
+  const sharedPercent = choices.length === 2 ? 99 : 80;
+  const minWidth = `${sharedPercent / choices.length}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {choices.map(choice => {

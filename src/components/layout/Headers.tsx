@@ -1,4 +1,5 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {Divider} from '@rneui/themed';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, useWindowDimensions, View} from 'react-native';
@@ -136,7 +137,7 @@ export function DrawerHeader({children, ...headerProps}: HeaderProps) {
         onPress: openDrawer,
       }}
       {...headerProps}>
-      {children ? <View style={styles.tools}>{children}</View> : null}
+      {children ? <View style={styles.tools}>{children}</View> : <Divider />}
     </HeaderBar>
   );
 }

@@ -1,6 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useIsCompactHeight} from '../../hooks/useIsCompactHeight';
 import {makeStyles, type Tone} from '../../theme';
 import {Button} from '../controls/Button';
@@ -8,6 +8,8 @@ import {IconBadge, type IconName} from '../display/Icon';
 import {Text} from '../display/Text';
 import {BottomSheet} from './BottomSheet';
 import type {OverlayProps} from './SlidingModal';
+
+const MAX_MESSAGE_WIDTH = 304;
 
 interface ConfirmationSheetProps extends OverlayProps, PropsWithChildren {
   icon: IconName;
@@ -40,8 +42,10 @@ export function ConfirmationSheet({
 }: ConfirmationSheetProps) {
   const {t} = useTranslation();
   const styles = useStyles();
-  // On a short screen the badge would push `children` out of view.
-  const isBadgeHidden = useIsCompactHeight() && Boolean(children);
+  const {fontScale} = useWindowDimensions();
+  // On a short screen the badge would push `children` or large text out of view.
+  const isBadgeHidden =
+    useIsCompactHeight() && (Boolean(children) || fontScale > 1);
   return (
     <BottomSheet
       isTitleHidden
@@ -73,7 +77,10 @@ export function ConfirmationSheet({
           {sheetProps.title}
         </Text>
         {message !== undefined && (
-          <Text color="secondaryText" align="center">
+          <Text
+            color="secondaryText"
+            align="center"
+            style={[styles.message, {maxWidth: MAX_MESSAGE_WIDTH * fontScale}]}>
             {message}
           </Text>
         )}
@@ -90,5 +97,6 @@ const useStyles = makeStyles(({spacing}) => ({
     paddingBottom: spacing.xs,
   },
   badge: {alignSelf: 'center', marginBottom: spacing.xs},
+  message: {alignSelf: 'center', width: '100%'},
   button: {minWidth: '48%'},
 }));

@@ -7,7 +7,6 @@ import {
   paymentMethodField,
 } from '../../domain/fieldSchemas';
 import {useFormatters} from '../../hooks/useFormatters';
-import {makeStyles} from '../../theme';
 import type {MinorUnits} from '../../types/entities';
 import {Button} from '../controls/Button';
 import {PaymentMethodField} from '../customers/PaymentMethodField';
@@ -36,7 +35,6 @@ export function PaymentFields({
 }: PaymentFieldsProps) {
   const {t} = useTranslation(['pickup', 'common']);
   const {currencySymbol} = useFormatters();
-  const styles = useStyles();
   const [amountText, method] = useWatch({
     control,
     name: ['amountMinor', 'method'],
@@ -93,12 +91,9 @@ export function PaymentFields({
             variant="outline"
             label={t('upi.fillPayment')}
             onPress={fillUpiPayment}
-            style={styles.upiButton}
           />
         )}
       </UpiPaymentCard>
     </>
   );
 }
-
-const useStyles = makeStyles({upiButton: {alignSelf: 'flex-start'}});

@@ -6,6 +6,7 @@ import {useFacility} from '../../context/FacilityContext';
 import {createQrMatrix, QR_QUIET_ZONE_MODULES} from '../../domain/qrCode';
 import {buildUpiUri} from '../../domain/upi';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsCompactWidth} from '../../hooks/useIsCompactWidth';
 import {makeStyles, RADII, useColors} from '../../theme';
 import type {MinorUnits} from '../../types/entities';
 import {Text} from '../display/Text';
@@ -50,6 +51,8 @@ export function UpiPaymentCard({
   const styles = useStyles();
   const facility = useFacility();
   const {formatAmount} = useFormatters();
+  const isStacked = useIsCompactWidth();
+  const align = isStacked ? 'center' : 'left';
   const uri = buildUpiUri(facility, amountMinor);
 
   if (uri === null) {
@@ -58,13 +61,13 @@ export function UpiPaymentCard({
   return (
     <View style={styles.card}>
       <QrCode content={uri} label={t('upi.qrCode')} />
-      <View style={styles.texts}>
-        <Text variant="label" color="secondaryText">
+      <View style={[styles.texts, isStacked && styles.stackedTexts]}>
+        <Text variant="label" color="secondaryText" align={align}>
           {t('upi.title')}
         </Text>
         <Text variant="title">{formatAmount(amountMinor)}</Text>
         <Text variant="caption">{facility.upiId}</Text>
-        <Text variant="small" color="secondaryText">
+        <Text variant="small" color="secondaryText" align={align}>
           {t('upi.hint')}
         </Text>
         {children}
@@ -85,5 +88,6 @@ const useStyles = makeStyles(({colors, spacing}) => ({
     backgroundColor: colors.input,
   },
   qrCode: {borderRadius: RADII.tile, backgroundColor: colors.fixedWhite},
-  texts: {flexGrow: 1, flexBasis: 160},
+  texts: {flexGrow: 1, flexBasis: 160, alignItems: 'flex-start'},
+  stackedTexts: {flexBasis: '100%', alignItems: 'center'},
 }));

@@ -15,7 +15,7 @@ import type {FailedJob} from './usePrintJobs';
 
 const FAILURE_STYLES: Record<PrintFailure, {icon: IconName; tone: Tone}> = {
   unreachable: {icon: 'printer-off-outline', tone: 'error'},
-  outOfPaper: {icon: 'paper-roll-outline', tone: 'warning'},
+  outOfPaper: {icon: 'printer-alert', tone: 'warning'},
   incompatibleDevice: {icon: 'printer-alert', tone: 'error'},
   bluetoothDenied: {icon: 'bluetooth-off', tone: 'warning'},
   bluetoothOff: {icon: 'bluetooth-off', tone: 'warning'},

@@ -105,7 +105,7 @@ const useStyles = makeStyles(({colors, spacing}) => ({
   tallCard: {gap: spacing.xl},
   codeBox: {
     alignSelf: 'stretch',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.lg,
     borderRadius: RADII.card,
     backgroundColor: colors.accentTint,

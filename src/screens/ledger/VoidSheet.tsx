@@ -23,7 +23,7 @@ export function VoidSheet({
   entry,
   ...overlayProps
 }: OverlayProps & {entry: LedgerEntry}) {
-  const {t} = useTranslation('ledger');
+  const {t} = useTranslation(['ledger', 'common']);
   const {formatAmount} = useFormatters();
   const showToast = useToast();
   const detail = useCustomerDetail(entry.customerId).data;
@@ -51,12 +51,19 @@ export function VoidSheet({
       })}
       error={voidMutation.error}
       actions={
-        <Button
-          variant="destructive"
-          label={t('voiding.action')}
-          isBusy={voidMutation.isPending}
-          onPress={submitForm}
-        />
+        <>
+          <Button
+            variant="tonal"
+            label={t('common:actions.cancel')}
+            onPress={overlayProps.onClose}
+          />
+          <Button
+            variant="destructive"
+            label={t('voiding.action')}
+            isBusy={voidMutation.isPending}
+            onPress={submitForm}
+          />
+        </>
       }>
       <Text color="secondaryText">{t('voiding.message')}</Text>
       <TextField

@@ -83,11 +83,11 @@ function StepContent({step}: {step: TimelineStep<AttributedStageEvent>}) {
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={styles.titleRow}>
         <Text
           variant="heading"
           weight="medium"
-          style={[styles.fill, titleStyle]}>
+          style={[styles.title, titleStyle]}>
           {titles[kind]}
         </Text>
         {weightGrams !== null && (
@@ -161,6 +161,13 @@ export function TimelineCard({detail: {lot, events}}: {detail: LotDetail}) {
 const useStyles = makeStyles(({colors, spacing}) => ({
   row: {flexDirection: 'row', gap: spacing.md},
   fill: {flex: 1},
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  title: {flexGrow: 1, flexShrink: 1},
   spacedContent: {paddingBottom: 10},
   track: {alignItems: 'center'},
   marker: {

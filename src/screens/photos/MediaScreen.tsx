@@ -1,10 +1,12 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import type {PropsWithChildren} from 'react';
+import {ThemeProvider} from '@rneui/themed';
+import {useMemo, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {IconButton, Text, type IconButtonProps} from '../../components';
-import {makeStyles, SIZES} from '../../theme';
+import {useAppearance} from '../../context/AppearanceContext';
+import {createAppTheme, makeStyles, SIZES} from '../../theme';
 
 interface MediaScreenProps extends PropsWithChildren {
   title: string;
@@ -23,6 +25,8 @@ export function MediaScreen({
   const styles = useStyles();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const {language} = useAppearance();
+  const darkTheme = useMemo(() => createAppTheme('dark', language), [language]);
   return (
     <SafeAreaView edges={['top', 'bottom']} style={styles.screen}>
       {isFocused && <StatusBar barStyle="light-content" />}
@@ -49,7 +53,7 @@ export function MediaScreen({
         </View>
         {action && <IconButton color="fixedWhite" {...action} />}
       </View>
-      {children}
+      <ThemeProvider theme={darkTheme}>{children}</ThemeProvider>
     </SafeAreaView>
   );
 }

@@ -62,8 +62,13 @@ function PhotoViewer({photos, initialPhotoId}: PhotoViewerProps) {
           <MediaMessage
             icon="image-off-outline"
             title={t('viewer.deleted')}
-            message={t('common:states.deletedMessage')}
-          />
+            message={t('common:states.deletedMessage')}>
+            <Button
+              variant="tonal"
+              label={t('common:actions.goBack')}
+              onPress={navigation.goBack}
+            />
+          </MediaMessage>
         )}
       </MediaScreen>
     );
@@ -74,7 +79,7 @@ function PhotoViewer({photos, initialPhotoId}: PhotoViewerProps) {
       subtitle={formatDayAndTime(photo.takenAt)}
       action={
         isOwner && {
-          icon: 'delete-outline',
+          icon: 'trash-can-outline',
           label: t('deletion.action'),
           onPress: () => setPhotoIdToDelete(photo.id),
         }
@@ -104,7 +109,7 @@ function PhotoViewer({photos, initialPhotoId}: PhotoViewerProps) {
         isOpen={photoIdToDelete !== null}
         onClose={() => setPhotoIdToDelete(null)}
         isDestructive
-        icon="delete-outline"
+        icon="trash-can-outline"
         title={t('deletion.title')}
         message={t('deletion.message')}
         cancelLabel={t('keep')}

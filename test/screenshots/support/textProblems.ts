@@ -16,15 +16,19 @@ export function listTextProblems(): string[] {
     );
   }
 
+  function getTextBounds(element: Element): DOMRect {
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    return range.getBoundingClientRect();
+  }
+
   /** Horizontal scrolling and swiping move text out of its ancestors by design. */
   function overflowsAncestor(element: Element): boolean {
     // A positioned label, such as a chart's, is wider than its text and may use the card's padding.
     const isPositioned = getComputedStyle(element).position === 'absolute';
-    const range = document.createRange();
-    range.selectNodeContents(element);
-    const {left, right} = (
-      isPositioned ? range : element
-    ).getBoundingClientRect();
+    const {left, right} = isPositioned
+      ? getTextBounds(element)
+      : element.getBoundingClientRect();
     const maxOverflow = isPositioned ? 16 : tolerance;
     for (let box = element.parentElement; box; box = box.parentElement) {
       const {overflowX, transform, display} = getComputedStyle(box);
@@ -41,10 +45,17 @@ export function listTextProblems(): string[] {
   }
 
   function isClipped(element: Element): boolean {
-    const halfLineHeight = parseFloat(getComputedStyle(element).fontSize) / 2;
+    const {fontSize, whiteSpace} = getComputedStyle(element);
+    if (whiteSpace === 'nowrap') {
+      // A fraction of a pixel is enough for an ellipsis, and `scrollWidth` is rounded.
+      return (
+        getTextBounds(element).width >
+        element.getBoundingClientRect().width + 0.05
+      );
+    }
     return (
       element.scrollWidth > element.clientWidth + tolerance ||
-      element.scrollHeight > element.clientHeight + halfLineHeight
+      element.scrollHeight > element.clientHeight + parseFloat(fontSize) / 2
     );
   }
 

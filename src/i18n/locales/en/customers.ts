@@ -31,7 +31,7 @@ export const customers = {
     duplicatePhone:
       'This number is also saved for {{names}} – you can still use it.',
     channel: 'Send messages by',
-    channelOff: 'Not switched on here, so another is used',
+    channelOff: 'Switched off, so messages go another way',
     pushHint: 'For customers who use the Elakka app',
     language: 'Message language',
     rate: 'Special rate',
