@@ -137,6 +137,7 @@ export function DrawerMenu({activeRouteName, onSelect}: DrawerMenuProps) {
           />
         </View>
       </ScrollView>
+      <Divider />
       <ListRow
         title={member.name || formatPhone(member.phone)}
         titleLineCount={1}
@@ -170,6 +171,6 @@ const useStyles = makeStyles(({colors, spacing}) => ({
     borderRadius: RADII.pill,
   },
   activeItem: {backgroundColor: colors.accentTint},
-  syncNotice: {paddingHorizontal: spacing.md},
+  syncNotice: {paddingHorizontal: spacing.md, paddingBottom: spacing.md},
   account: {paddingRight: spacing.xl},
 }));

@@ -1,6 +1,6 @@
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, View} from 'react-native';
+import {FlatList, useWindowDimensions, View} from 'react-native';
 import {
   Avatar,
   BottomSheet,
@@ -23,6 +23,9 @@ import {
 } from '../../services/database/queries/customers';
 import {makeStyles} from '../../theme';
 
+// In a narrower window, at a font scale of 1, a long word of a name needs the avatar's width.
+const MIN_AVATAR_WINDOW_WIDTH = 280;
+
 interface PickProps {
   onPick(customerId: string): void;
 }
@@ -31,6 +34,8 @@ const CustomerRow = memo(
   ({customer, onPick}: PickProps & {customer: CustomerPickerItem}) => {
     const {t} = useTranslation('intake');
     const {formatDay} = useFormatters();
+    const {width, fontScale} = useWindowDimensions();
+    const hasAvatar = width / fontScale >= MIN_AVATAR_WINDOW_WIDTH;
     return (
       <ListRow
         title={customer.name}
@@ -39,7 +44,7 @@ const CustomerRow = memo(
             ? formatShortPhone(customer.phone)
             : t('picker.noPhone')
         }
-        leading={<Avatar name={customer.name} />}
+        leading={hasAvatar && <Avatar name={customer.name} />}
         trailing={
           customer.lastLotAt !== null && (
             <View>
