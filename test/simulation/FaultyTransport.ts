@@ -4,7 +4,7 @@ import type {AxiosResponse, InternalAxiosRequestConfig} from 'axios';
 import {createNetworkError, refuseWebSocket} from '../fakes/FakeNetwork';
 import type {NetworkTransport, RequestInterceptor} from '../fakes/FakeNetwork';
 import type {SimulatedDevice} from './SimulatedDevice';
-import {fireTimers} from './globals';
+import {clock, fireTimers} from './globals';
 
 /** Longer than New Lot waits for a code, and shorter than any request timeout. */
 const SLOW_RESPONSE_MS = 3000;
@@ -141,6 +141,7 @@ export class FaultyTransport implements NetworkTransport {
   private async sendRequest(
     request: InternalAxiosRequestConfig,
   ): Promise<AxiosResponse> {
+    const arrivalTime = clock.time;
     const response = await this.device.world.server
       .sendRequest(request)
       .catch(error => {
@@ -149,7 +150,7 @@ export class FaultyTransport implements NetworkTransport {
       });
     if (request.url!.startsWith('/sync')) {
       response.data = JSON.parse(response.data);
-      this.recordSyncResponse(request, response.data);
+      this.recordSyncResponse(request, response.data, arrivalTime);
     } else if (request.url === '/photos') {
       this.device.world.history.uploadCount += 1;
     }
@@ -173,13 +174,20 @@ export class FaultyTransport implements NetworkTransport {
     }
   }
 
-  private recordSyncResponse(request: InternalAxiosRequestConfig, body): void {
+  private recordSyncResponse(
+    request: InternalAxiosRequestConfig,
+    body,
+    arrivalTime: number,
+  ): void {
     const {world, user, clockErrorMs} = this.device;
     const {history} = world;
     if (!isPush(request)) {
       return body.changes.lots.forEach(lot => history.recordStage(lot));
     }
-    for (const [index, item] of JSON.parse(request.data).items.entries()) {
+    const {items, sentAt} = JSON.parse(request.data);
+    const transitMs = arrivalTime - (Date.parse(sentAt) - clockErrorMs);
+    const correctionErrorMs = clockErrorMs === 0 ? 0 : transitMs;
+    for (const [index, item] of items.entries()) {
       const {status, errorCode, row} = body.results[index];
       history.trace.push(
         `  ${status} ${item.op} ${item.table} ${item.rowId} ${JSON.stringify(item.payload)}`,
@@ -188,7 +196,12 @@ export class FaultyTransport implements NetworkTransport {
         history.countEvent('serverErrors', `${status} ${errorCode}`);
       } else if (!history.appliedItems.has(item.id)) {
         const writtenAt = Date.parse(item.createdAt) - clockErrorMs;
-        history.appliedItems.set(item.id, {item, writtenAt, role: user.role});
+        history.appliedItems.set(item.id, {
+          item,
+          writtenAt,
+          correctionErrorMs,
+          role: user.role,
+        });
       }
       if (row && item.table === 'lots') {
         history.recordStage(row);

@@ -16,6 +16,8 @@ export interface AppliedItem {
   item: PushItem;
   /** The true time of the write, if the device's clock error has not changed since. */
   writtenAt: number;
+  /** The request's transit time if its clock was corrected: the server cannot tell the two apart. */
+  correctionErrorMs: number;
   /** The sender's role on the server when the item arrived. */
   role: Role;
 }

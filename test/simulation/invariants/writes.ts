@@ -116,9 +116,11 @@ export function checkEventTimes(
   }
   const appliedItems = listAppliedItems(history, 'stageEvents');
   for (const {id, at} of stageEvents) {
-    const {writtenAt} = appliedItems.find(({item}) => item.rowId === id);
+    const {writtenAt, correctionErrorMs} = appliedItems.find(
+      ({item}) => item.rowId === id,
+    );
     assert.ok(
-      at === writtenAt,
+      at === writtenAt + correctionErrorMs,
       `Event ${id} is dated ${at - writtenAt} ms from its true time`,
     );
   }
