@@ -1,6 +1,6 @@
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, useWindowDimensions, View} from 'react-native';
+import {FlatList, View} from 'react-native';
 import {
   Avatar,
   BottomSheet,
@@ -16,15 +16,13 @@ import {
 } from '../../components';
 import {formatShortPhone} from '../../domain/phone';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsCompactTextWidth} from '../../hooks/useIsCompactTextWidth';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {
   listPickerCustomers,
   type CustomerPickerItem,
 } from '../../services/database/queries/customers';
 import {makeStyles} from '../../theme';
-
-// In a narrower window, at a font scale of 1, a long word of a name needs the avatar's width.
-const MIN_AVATAR_WINDOW_WIDTH = 280;
 
 interface PickProps {
   onPick(customerId: string): void;
@@ -34,8 +32,7 @@ const CustomerRow = memo(
   ({customer, onPick}: PickProps & {customer: CustomerPickerItem}) => {
     const {t} = useTranslation('intake');
     const {formatDay} = useFormatters();
-    const {width, fontScale} = useWindowDimensions();
-    const hasAvatar = width / fontScale >= MIN_AVATAR_WINDOW_WIDTH;
+    const hasAvatar = !useIsCompactTextWidth();
     return (
       <ListRow
         title={customer.name}
