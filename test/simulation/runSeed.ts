@@ -121,6 +121,8 @@ async function runSchedule(world: World): Promise<void> {
 }
 
 function syncDevice(device: SimulatedDevice): Promise<void> {
+  // The server refuses a sign-in in the same millisecond as a removal.
+  clock.time += 1000;
   // The first attempt can find that the session has ended.
   return device.runAction(
     async () => (await device.attemptSync()) || device.attemptSync(),
@@ -137,8 +139,6 @@ async function syncAllDevices({devices}: World): Promise<void> {
 async function settleDevices(world: World): Promise<void> {
   const {devices, history} = world;
   const [ownerDevice] = devices;
-  // The server refuses a sign-in in the same millisecond as a removal.
-  clock.time += 1000;
   devices.forEach(device => device.setConnected(true));
   await syncDevice(ownerDevice);
   await ownerDevice.runAction(() => inviteMissingMembers(ownerDevice, world));
