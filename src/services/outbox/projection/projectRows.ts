@@ -63,8 +63,7 @@ async function projectLedgerEntries(
   items: OutboxItem<'ledgerEntries'>[],
   memberId: string,
 ): Promise<LocalChange[]> {
-  const entries = items.map(item => createEntryFromItem(item, memberId));
-  const ids = entries.map(entry => entry.id);
+  const ids = items.map(item => item.rowId);
   const knownRows = indexById([
     ...(await findEntities(reader, 'ledgerEntries', 'id', ids)),
     ...(await findEntities(reader, 'heldPayments', 'id', ids)),
@@ -74,21 +73,18 @@ async function projectLedgerEntries(
     reader,
     'ledgerEntries',
     'reversedEntryId',
-    entries.flatMap(entry => entry.reversedEntryId ?? []),
+    items.flatMap(item => item.payload.reversedEntryId ?? []),
   );
   const reversedIds = new Set(
     serverReversals.map(entry => entry.reversedEntryId),
   );
-  return entries
-    .filter(
-      entry =>
-        !knownRows.has(entry.id) && !reversedIds.has(entry.reversedEntryId),
-    )
-    .map(entity => ({
-      aggregateId: entity.reversedEntryId ?? entity.id,
-      table: 'ledgerEntries',
-      entity,
-    }));
+  return items.flatMap((item): LocalChange[] => {
+    const entity = createEntryFromItem(item, memberId);
+    if (knownRows.has(entity.id) || reversedIds.has(entity.reversedEntryId)) {
+      return [];
+    }
+    return [{aggregateId: item.aggregateId, table: 'ledgerEntries', entity}];
+  });
 }
 
 async function projectPaymentReviews(
